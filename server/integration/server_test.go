@@ -1,0 +1,68 @@
+// Package integration tests the server through HTTP, each test on its own PostgreSQL database.
+package integration
+
+import (
+	"context"
+	"maps"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"thikana/server/dev/sandbox"
+)
+
+// testServer is a running server. Its jobs run only when a test calls runJob.
+type testServer struct {
+	*sandbox.Sandbox
+	t   *testing.T
+	url string
+}
+
+// startServer starts a server on a new database, and marks the test as parallel.
+func startServer(t *testing.T) *testServer {
+	t.Helper()
+	t.Parallel()
+	return startServerWith(t, sandbox.Options{})
+}
+
+// startServerWith starts a server with options. It creates a database and a data directory unless
+// options.Environment names them.
+func startServerWith(t *testing.T, options sandbox.Options) *testServer {
+	t.Helper()
+	environment := map[string]string{"DATA_DIRECTORY": t.TempDir()}
+	maps.Copy(environment, options.Environment)
+	if environment["DATABASE_URL"] == "" {
+		environment["DATABASE_URL"] = createDatabase(t)
+	}
+	options.Environment = environment
+
+	box, err := sandbox.Open(t.Context(), options)
+	require.NoError(t, err)
+	httpServer := httptest.NewServer(box.Handler)
+
+	hubContext, stopHub := context.WithCancel(context.Background())
+	hubResult := make(chan error)
+	go func() { hubResult <- box.Services.Sockets.Run(hubContext) }()
+
+	t.Cleanup(func() {
+		stopHub()
+		require.NoError(t, <-hubResult)
+		httpServer.Close()
+		require.NoError(t, box.Close())
+	})
+	return &testServer{Sandbox: box, t: t, url: httpServer.URL}
+}
+
+func createDatabase(t *testing.T) string {
+	t.Helper()
+	databaseURL, dropDatabase, err := sandbox.CreateTemporaryDatabase(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, dropDatabase()) })
+	return databaseURL
+}
+
+func (s *testServer) runJob(name string) {
+	s.t.Helper()
+	require.NoError(s.t, s.Scheduler.RunJob(s.t.Context(), name))
+}

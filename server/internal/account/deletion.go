@@ -1,0 +1,5 @@
+package account
+
+import "context"
+
+func (s *Service) PurgeAccounts(ctx context.Context) error { return nil }

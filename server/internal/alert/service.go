@@ -1,0 +1,23 @@
+// Package alert stores saved searches and alerts their users to new matches.
+package alert
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"thikana/server/internal/clock"
+)
+
+// Service holds the package's rules and their SQL.
+type Service struct {
+	pool  *pgxpool.Pool
+	clock clock.Clock
+}
+
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
+	return &Service{pool: pool, clock: clock}
+}
+
+func (s *Service) SendAlerts(ctx context.Context) error { return nil }

@@ -1,0 +1,100 @@
+// Package database opens the PostgreSQL connection pool and applies the migrations.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+
+	"thikana/server/migrations"
+)
+
+const (
+	connectTimeout = 5 * time.Second
+	// Each running job holds one connection for its advisory lock, so pgx's default of 4 is too few.
+	defaultMaxConnections = 16
+)
+
+// ErrUnreachable reports that no connection to DATABASE_URL could be made.
+var ErrUnreachable = errors.New("cannot connect to PostgreSQL: start it, or set DATABASE_URL to its address")
+
+// Querier is the part of pgx that a pool and a transaction share.
+type Querier interface {
+	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
+	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
+	QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Row
+}
+
+// Open connects to databaseURL and applies any pending migrations.
+func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
+	}
+
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("%w (%w)", ErrUnreachable, err)
+	}
+
+	db := stdlib.OpenDBFromPool(pool)
+	if err := errors.Join(Migrate(ctx, db), db.Close()); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return pool, nil
+}
+
+// Migrate applies the pending migrations under a session lock, so that processes can start together.
+func Migrate(ctx context.Context, db *sql.DB) error {
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
+	if err != nil {
+		return fmt.Errorf("create migration lock: %w", err)
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, db, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	if _, err := provider.Up(ctx); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// QueryAll runs a query and maps each row to a T by column name. Fields with no column stay zero.
+// The result is never nil, so it encodes as a JSON array.
+func QueryAll[T any](ctx context.Context, querier Querier, sql string, arguments ...any) ([]T, error) {
+	rows, err := querier.Query(ctx, sql, arguments...)
+	if err != nil {
+		return nil, err
+	}
+	return pgx.CollectRows(rows, pgx.RowToStructByNameLax[T])
+}
+
+// QueryOne is QueryAll for the first row. It returns pgx.ErrNoRows when there is none.
+func QueryOne[T any](ctx context.Context, querier Querier, sql string, arguments ...any) (T, error) {
+	rows, err := querier.Query(ctx, sql, arguments...)
+	if err != nil {
+		var zero T
+		return zero, err
+	}
+	return pgx.CollectOneRow(rows, pgx.RowToStructByNameLax[T])
+}

@@ -1,0 +1,25 @@
+// Package listing implements drafts, the publish rules and the listing lifecycle.
+package listing
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"thikana/server/internal/clock"
+	"thikana/server/internal/geocode"
+)
+
+// Service holds the package's rules and their SQL.
+type Service struct {
+	pool      *pgxpool.Pool
+	clock     clock.Clock
+	gazetteer *geocode.Gazetteer
+}
+
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool, clock clock.Clock, gazetteer *geocode.Gazetteer) *Service {
+	return &Service{pool: pool, clock: clock, gazetteer: gazetteer}
+}
+
+func (s *Service) ExpireListings(ctx context.Context) error { return nil }
