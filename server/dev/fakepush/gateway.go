@@ -1,4 +1,4 @@
-// Package fakepush is a PushGateway that logs and records each send, then passes it on.
+// Package fakepush is a PushGateway that passes each send on, and logs and records it.
 package fakepush
 
 import (
@@ -27,16 +27,20 @@ func New(next notification.PushGateway) *Gateway {
 	return &Gateway{PushGateway: next, sent: map[uuid.UUID][]api.Notification{}}
 }
 
-// Send records the notification and forwards it, unless a failure is set.
+// Send forwards the notification and records it, unless a failure is set.
 func (g *Gateway) Send(ctx context.Context, userID uuid.UUID, notification api.Notification) error {
+	if err := g.getFailure(); err != nil {
+		return err
+	}
+	if err := g.PushGateway.Send(ctx, userID, notification); err != nil {
+		return err
+	}
+	slog.Info("push sent", "user_id", userID, "screen", notification.Target.Screen)
+
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
-	if g.failure != nil {
-		return g.failure
-	}
-	slog.Info("push sent", "user_id", userID, "title", notification.Title)
 	g.sent[userID] = append(g.sent[userID], notification)
-	return g.PushGateway.Send(ctx, userID, notification)
+	return nil
 }
 
 // SetFailure makes Send return failure until it is set to nil.
@@ -51,4 +55,10 @@ func (g *Gateway) ListSent(userID uuid.UUID) []api.Notification {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	return slices.Clone(g.sent[userID])
+}
+
+func (g *Gateway) getFailure() error {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	return g.failure
 }

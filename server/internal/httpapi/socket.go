@@ -1,5 +1,15 @@
 package httpapi
 
-import "net/http"
+import (
+	"context"
+	"net/http"
 
-func (h *handler) openSocket(w http.ResponseWriter, r *http.Request) error { return errRouteNotFound }
+	"thikana/server/internal/realtime"
+)
+
+func (h *handler) openSocket(w http.ResponseWriter, r *http.Request) error {
+	return h.Sockets.ServeSocket(w, r, func(ctx context.Context, token string) (realtime.Session, error) {
+		session, err := h.Accounts.Authenticate(ctx, token)
+		return realtime.Session{ID: session.ID, UserID: session.UserID}, err
+	})
+}

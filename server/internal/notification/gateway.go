@@ -2,19 +2,59 @@ package notification
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"thikana/server/api"
+	"thikana/server/internal/realtime"
 )
 
 // PushGateway delivers notifications to a user's devices.
 type PushGateway interface {
 	Register(ctx context.Context, userID uuid.UUID, device api.DeviceRegistration) error
-	// Send may be repeated with the same notification.ID after a failure.
+	// Send may be repeated with the same notification.ID after a failure. It is called concurrently
+	// for different users.
 	Send(ctx context.Context, userID uuid.UUID, notification api.Notification) error
 }
 
 // NewSocketGateway returns the production PushGateway, which needs no vendor.
-func NewSocketGateway(pool *pgxpool.Pool) PushGateway { return nil }
+func NewSocketGateway(pool *pgxpool.Pool) PushGateway {
+	return &socketGateway{pool: pool}
+}
+
+type socketGateway struct {
+	pool *pgxpool.Pool
+}
+
+// Register assigns the device's token to userID, whoever held it before.
+func (g *socketGateway) Register(ctx context.Context, userID uuid.UUID, device api.DeviceRegistration) error {
+	_, err := g.pool.Exec(ctx, `
+		INSERT INTO devices (token, user_id, platform) VALUES ($1, $2, $3)
+		ON CONFLICT (token) DO UPDATE SET user_id = $2, platform = $3`,
+		device.Token, userID, device.Platform)
+	if err != nil {
+		return fmt.Errorf("register device: %w", err)
+	}
+	return nil
+}
+
+// Send keeps the notification for the app to fetch, and publishes it to the user's sockets. It does
+// nothing for one that was already sent, acknowledged or cancelled.
+func (g *socketGateway) Send(ctx context.Context, userID uuid.UUID, notification api.Notification) error {
+	// NOTIFY serialises commits, so a disk flush for each would limit the delivery rate. The row leaves
+	// the outbox in a later, synchronous commit, which flushes this one too.
+	options := pgx.TxOptions{BeginQuery: "BEGIN; SET LOCAL synchronous_commit = off"}
+	return pgx.BeginTxFunc(ctx, g.pool, options, func(tx pgx.Tx) error {
+		result, err := tx.Exec(ctx, `UPDATE notifications SET is_fetchable = true WHERE id = $1 AND NOT is_fetchable`, notification.ID)
+		if err != nil {
+			return fmt.Errorf("store notification: %w", err)
+		}
+		if result.RowsAffected() == 0 {
+			return nil
+		}
+		return realtime.PublishNotification(ctx, tx, notification.ID, userID)
+	})
+}
