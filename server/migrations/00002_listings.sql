@@ -6,11 +6,12 @@ CREATE TYPE facing AS ENUM ('N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW');
 CREATE TYPE parking AS ENUM ('none', 'two_wheeler', 'car');
 CREATE TYPE occupant_gender AS ENUM ('women', 'men', 'any');
 
--- A purge leaves owner_id null, and the clean-up job then deletes the files and the row.
+-- A photo with a null owner_id is never served or attached, and the clean-up job deletes its files and its row.
 CREATE TABLE photos (
     id uuid PRIMARY KEY,
     owner_id uuid REFERENCES users ON DELETE SET NULL,
-    created_at timestamptz NOT NULL
+    -- The upload, or the latest time that a listing gained or lost the photo.
+    last_used_at timestamptz NOT NULL
 );
 CREATE INDEX photos_owner ON photos (owner_id);
 
@@ -49,8 +50,26 @@ CREATE TABLE listings (
     show_phone boolean NOT NULL DEFAULT true,
     published_at timestamptz,
     expires_at timestamptz,
-    paused_remaining_seconds integer,
-    updated_at timestamptz NOT NULL
+    paused_remaining_seconds double precision,
+    updated_at timestamptz NOT NULL,
+    CONSTRAINT listings_lifecycle CHECK (
+        (expires_at IS NOT NULL) = (status IN ('active', 'expired'))
+        AND (paused_remaining_seconds IS NOT NULL) = (status = 'paused')
+        AND (status = 'removed' OR (published_at IS NULL) = (status = 'draft'))
+    ),
+    -- A removed listing keeps these, for favourites and threads.
+    CONSTRAINT listings_summary CHECK (published_at IS NULL OR (
+        num_nulls(type, furnishing, parking, available_from, locality_id, locality_name, city) = 0
+        AND CASE WHEN type IN ('pg', 'shared_room') THEN bedrooms IS NULL ELSE bedrooms BETWEEN 1 AND 10 END
+        AND rent BETWEEN 500 AND 1000000
+        AND deposit BETWEEN 0 AND 12::bigint * rent
+        AND lat BETWEEN 6 AND 37
+        AND lng BETWEEN 68 AND 98
+    ) IS TRUE),
+    CONSTRAINT listings_details CHECK (status IN ('draft', 'removed') OR (
+        cardinality(photo_ids) BETWEEN 1 AND 10
+        AND contact_phone ~ '^\+91[6-9][0-9]{9}$'
+    ) IS TRUE)
 );
 CREATE INDEX listings_owner ON listings (owner_id, status, updated_at, id);
 CREATE INDEX listings_expiry ON listings (expires_at) WHERE status = 'active';

@@ -2,12 +2,13 @@
 package statistics
 
 import (
-	"context"
-
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"thikana/server/internal/apperror"
 	"thikana/server/internal/clock"
 )
+
+var errListingNotFound = apperror.New(apperror.KindNotFound, "listing_not_found", "This listing is no longer available")
 
 // Service holds the package's rules and their SQL.
 type Service struct {
@@ -19,5 +20,3 @@ type Service struct {
 func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 	return &Service{pool: pool, clock: clock}
 }
-
-func (s *Service) DeleteOldEvents(ctx context.Context) error { return nil }
