@@ -4,10 +4,15 @@ import (
 	"context"
 
 	"thikana/server/api"
+	"thikana/server/internal/search"
 )
 
 func (h *handler) GetListing(ctx context.Context, request api.GetListingRequestObject) (api.GetListingResponseObject, error) {
 	listing, err := h.Listings.GetListing(ctx, getUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	listing.SimilarMedianRent, err = search.FindSimilarMedianRent(ctx, h.Pool, listing)
 	return api.GetListing200JSONResponse(listing), err
 }
 

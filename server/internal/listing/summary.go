@@ -3,6 +3,7 @@ package listing
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -28,6 +29,8 @@ func ScanSummary(row pgx.CollectableRow) (api.ListingSummary, error) {
 		&summary.AreaSquareFeet, &summary.BachelorsAllowed, &summary.PetsAllowed, &summary.Rent, &summary.Deposit,
 		&summary.AvailableFrom.Time, &summary.Lat, &summary.Lng, &summary.LocalityName, &summary.City,
 		&coverPhotoID, &summary.PublishedAt)
+	// Fractions of a second do not compress, and no card shows them.
+	summary.PublishedAt = summary.PublishedAt.UTC().Truncate(time.Second)
 	if coverPhotoID.Valid {
 		summary.CoverPhotoURL = new(photo.BuildCardURL(coverPhotoID.Bytes))
 	}
