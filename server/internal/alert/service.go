@@ -2,8 +2,6 @@
 package alert
 
 import (
-	"context"
-
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"thikana/server/internal/clock"
@@ -19,5 +17,3 @@ type Service struct {
 func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 	return &Service{pool: pool, clock: clock}
 }
-
-func (s *Service) SendAlerts(ctx context.Context) error { return nil }

@@ -6,6 +6,11 @@ import (
 	"thikana/server/api"
 )
 
+func (h *handler) SearchListings(ctx context.Context, request api.SearchListingsRequestObject) (api.SearchListingsResponseObject, error) {
+	result, err := h.Search.SearchListings(ctx, request.Params.Bbox, getFilters(request.Params.Filters))
+	return api.SearchListings200JSONResponse(result), err
+}
+
 func (h *handler) CountListings(ctx context.Context, request api.CountListingsRequestObject) (api.CountListingsResponseObject, error) {
 	count, err := h.Search.CountListings(ctx, request.Params.Bbox, getFilters(request.Params.Filters))
 	return api.CountListings200JSONResponse(count), err

@@ -1,0 +1,78 @@
+package alert
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"thikana/server/internal/database"
+	"thikana/server/internal/listing"
+	"thikana/server/internal/notification"
+)
+
+// dueMatchBatchSize limits the matches that select a batch's searches, and so the searches too.
+const dueMatchBatchSize = 500
+
+// takeDueAlertsQuery consumes every pending match of the selected searches. A search whose matches
+// have all lapsed returns no row and starts no new window.
+var takeDueAlertsQuery = `
+	WITH matches AS (
+		DELETE FROM pending_matches WHERE saved_search_id = ANY ($1) RETURNING saved_search_id, listing_id
+	), alerts AS (
+		SELECT saved.id, count(*) AS listing_count, (array_agg(listings.id))[1] AS listing_id
+		FROM matches
+		JOIN saved_searches AS saved ON saved.id = matches.saved_search_id
+		JOIN listings ON listings.id = matches.listing_id
+		WHERE ` + alertPredicate + `
+		GROUP BY saved.id
+	)
+	UPDATE saved_searches AS saved SET last_alerted_at = $2 FROM alerts WHERE saved.id = alerts.id
+	RETURNING saved.id AS search_id, saved.name AS search_name, saved.user_id, alerts.listing_count, alerts.listing_id`
+
+// dueAlert is one notification to send. ListingID is any one of its listings.
+type dueAlert struct {
+	SearchID     uuid.UUID
+	SearchName   string
+	UserID       uuid.UUID
+	ListingCount int
+	ListingID    uuid.UUID
+}
+
+// enqueueDueAlerts queues one notification for each search in a batch of those whose window has ended.
+func enqueueDueAlerts(ctx context.Context, tx pgx.Tx, now time.Time) (hasMore bool, err error) {
+	// Deleting a search locks it and then its matches, so the same order here prevents a deadlock.
+	var searchIDs []uuid.UUID
+	err = tx.QueryRow(ctx, `
+		SELECT ARRAY(
+			SELECT id FROM saved_searches
+			WHERE id = ANY (ARRAY(SELECT saved_search_id FROM pending_matches WHERE due_at <= $1 ORDER BY due_at LIMIT $2))
+			FOR NO KEY UPDATE)`, now, dueMatchBatchSize).Scan(&searchIDs)
+	if err != nil {
+		return false, fmt.Errorf("lock due searches: %w", err)
+	}
+	if len(searchIDs) == 0 {
+		return false, nil
+	}
+
+	alerts, err := database.QueryAll[dueAlert](ctx, tx, takeDueAlertsQuery, searchIDs, now)
+	if err != nil {
+		return false, fmt.Errorf("take due alerts: %w", err)
+	}
+	listingIDs := make([]uuid.UUID, len(alerts))
+	for index, alert := range alerts {
+		listingIDs[index] = alert.ListingID
+	}
+	summaries, err := listing.LoadSummaries(ctx, tx, listingIDs)
+	if err != nil {
+		return false, err
+	}
+
+	requests := make([]notification.Request, len(alerts))
+	for index, alert := range alerts {
+		requests[index] = buildRequest(alert, summaries[alert.ListingID])
+	}
+	return true, notification.Enqueue(ctx, tx, now, requests...)
+}
