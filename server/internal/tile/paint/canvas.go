@@ -1,0 +1,118 @@
+// Package paint draws the polygons and lines of a tile.
+package paint
+
+import (
+	"fmt"
+	"image"
+
+	"github.com/fogleman/gg"
+	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/clip"
+	"github.com/paulmach/orb/maptile"
+
+	"thikana/server/internal/tile/feature"
+)
+
+const (
+	// roundStrokeMinWidth is the width in pixels below which round caps and joins cost time and cannot be seen.
+	roundStrokeMinWidth = 5
+	gridSpacing         = 32
+	gridDotRadius       = 1.6
+)
+
+var pixelBound = orb.Bound{Max: orb.Point{feature.TileSize, feature.TileSize}}
+
+// Canvas is the image of one tile.
+type Canvas struct {
+	Image   *image.RGBA
+	context *gg.Context
+	zoom    maptile.Zoom
+	bound   orb.Bound
+}
+
+// NewCanvas returns a canvas for tile, filled with water.
+func NewCanvas(tile maptile.Tile) *Canvas {
+	pixels := image.NewRGBA(image.Rect(0, 0, feature.TileSize, feature.TileSize))
+	context := gg.NewContextForRGBA(pixels)
+	context.SetFillRuleEvenOdd()
+	context.SetHexColor(waterColor)
+	context.Clear()
+	return &Canvas{Image: pixels, context: context, zoom: tile.Z, bound: feature.ComputeWorldBound(tile)}
+}
+
+// DescribeStyle returns text that changes whenever a layer's style does.
+func DescribeStyle() string { return fmt.Sprint(streetLayers, baseLayers, gridColor) }
+
+// DrawStreets draws features from an archive.
+func (c *Canvas) DrawStreets(features feature.Set) { c.drawLayers(streetLayers, features) }
+
+// DrawBaseMap draws features from the bundled map.
+func (c *Canvas) DrawBaseMap(features feature.Set) { c.drawLayers(baseLayers, features) }
+
+// DrawGrid draws the dots that mark a tile as schematic, and show movement where nothing else is drawn.
+func (c *Canvas) DrawGrid() {
+	c.context.SetHexColor(gridColor)
+	for y := gridSpacing / 2; y < feature.TileSize; y += gridSpacing {
+		for x := gridSpacing / 2; x < feature.TileSize; x += gridSpacing {
+			c.context.DrawCircle(float64(x), float64(y), gridDotRadius)
+		}
+	}
+	c.context.Fill()
+}
+
+func (c *Canvas) drawLayers(layers []layer, features feature.Set) {
+	zoom := float64(c.zoom)
+	for _, layer := range layers {
+		if !layer.isVisible(zoom) {
+			continue
+		}
+		c.context.SetHexColor(layer.color)
+		margin, drawPaths := 1.0, c.fillRings
+		if layer.widths != nil {
+			width := layer.computeWidth(zoom)
+			c.setStroke(width)
+			margin, drawPaths = width+1, c.strokeLines
+		}
+		visibleBound := c.bound.Pad(margin / feature.ComputeWorldSize(c.zoom))
+		for _, shape := range features[layer.class] {
+			if shape.MinZoom <= zoom && shape.Bound.Intersects(visibleBound) {
+				drawPaths(shape.Paths, pixelBound.Pad(margin))
+			}
+		}
+	}
+}
+
+func (c *Canvas) setStroke(width float64) {
+	c.context.SetLineWidth(width)
+	if width < roundStrokeMinWidth {
+		c.context.SetLineCapButt()
+		c.context.SetLineJoinBevel()
+	} else {
+		c.context.SetLineCapRound()
+		c.context.SetLineJoinRound()
+	}
+}
+
+func (c *Canvas) fillRings(rings []orb.LineString, clipBound orb.Bound) {
+	for _, ring := range rings {
+		c.tracePath(clip.Ring(clipBound, orb.Ring(feature.ProjectToPixels(ring, c.bound.Min, c.zoom))))
+		c.context.ClosePath()
+	}
+	c.context.Fill()
+}
+
+func (c *Canvas) strokeLines(lines []orb.LineString, clipBound orb.Bound) {
+	for _, line := range lines {
+		for _, part := range clip.LineString(clipBound, feature.ProjectToPixels(line, c.bound.Min, c.zoom)) {
+			c.tracePath(part)
+		}
+	}
+	c.context.Stroke()
+}
+
+func (c *Canvas) tracePath(points []orb.Point) {
+	c.context.NewSubPath()
+	for _, point := range points {
+		c.context.LineTo(point[0], point[1])
+	}
+}
