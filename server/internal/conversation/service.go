@@ -2,8 +2,6 @@
 package conversation
 
 import (
-	"context"
-
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"thikana/server/internal/clock"
@@ -21,5 +19,3 @@ type Service struct {
 func NewService(pool *pgxpool.Pool, clock clock.Clock, mailer *mail.Sender) *Service {
 	return &Service{pool: pool, clock: clock, mailer: mailer}
 }
-
-func (s *Service) EmailUnreadMessages(ctx context.Context) error { return nil }
