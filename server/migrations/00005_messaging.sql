@@ -30,7 +30,7 @@ CREATE TRIGGER delete_orphaned_conversation AFTER UPDATE OF renter_id, owner_id 
     FOR EACH ROW WHEN (NEW.renter_id IS NULL AND NEW.owner_id IS NULL)
     EXECUTE FUNCTION delete_orphaned_conversation();
 
--- emailed_sequence is the message in the last e-mail: no other is sent until read_sequence reaches it.
+-- emailed_sequence is the last message that was unread at the last e-mail: no other is sent until read_sequence reaches it.
 CREATE TABLE participants (
     conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

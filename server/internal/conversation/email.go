@@ -37,7 +37,7 @@ Never pay before a visit, and never scan a QR code to receive money.
 You can turn these e-mails off in the notification settings, under Profile.
 `
 
-// dueEmail is a participant whose email_due_at has passed, with the first unread message.
+// dueEmail is a participant whose email_due_at has passed.
 type dueEmail struct {
 	ConversationID uuid.UUID
 	UserID         uuid.UUID
@@ -48,8 +48,9 @@ type dueEmail struct {
 	Address    string
 	SenderName string
 	Locality   string
-	Text       string
-	Sequence   int
+	// Text is that of the first unread message.
+	Text               string
+	LastUnreadSequence int
 }
 
 // scheduleEmail starts the delay for recipientID, unless an earlier unread message has started it.
@@ -87,15 +88,15 @@ func (s *Service) listDueEmails(ctx context.Context) ([]dueEmail, error) {
 		SELECT due.conversation_id, due.user_id, due.email_due_at AS due_at, due.email_failure_count AS failure_count,
 			users.email AS address, threads.counterpart_name AS sender_name,
 			coalesce(listings.locality_name, '') AS locality,
-			coalesce(unread.text, '') AS text, coalesce(unread.sequence, 0) AS sequence,
-			unread.sequence IS NOT NULL AND due.read_sequence >= due.emailed_sequence AND threads.state = 'open'
+			coalesce(unread.text, '') AS text, coalesce(unread.last_sequence, 0) AS last_unread_sequence,
+			unread.text IS NOT NULL AND due.read_sequence >= due.emailed_sequence AND threads.state = 'open'
 				AND users.notify_message_emails AND users.deletion_requested_at IS NULL AND users.suspended_at IS NULL AS is_required
 		FROM (SELECT * FROM participants WHERE email_due_at <= $1 ORDER BY email_due_at LIMIT $2) AS due
 		JOIN users ON users.id = due.user_id
 		JOIN `+threadsSQL+` ON threads.id = due.conversation_id AND threads.user_id = due.user_id
 		LEFT JOIN listings ON listings.id = threads.listing_id
 		LEFT JOIN LATERAL (
-			SELECT text, sequence FROM messages
+			SELECT text, max(sequence) OVER () AS last_sequence FROM messages
 			WHERE conversation_id = due.conversation_id AND sender_id = threads.counterpart_id AND sequence > due.read_sequence
 			ORDER BY sequence LIMIT 1
 		) AS unread ON true`, s.clock.Now(), emailBatchSize)
@@ -117,7 +118,7 @@ func (s *Service) attemptEmail(ctx context.Context, email dueEmail) error {
 	})
 	if err == nil {
 		// The e-mail has left, so a shutdown must not lose the record of it.
-		return s.recordEmailOutcome(context.WithoutCancel(ctx), email, emailOutcome{emailedSequence: email.Sequence})
+		return s.recordEmailOutcome(context.WithoutCancel(ctx), email, emailOutcome{emailedSequence: email.LastUnreadSequence})
 	}
 	if ctx.Err() != nil {
 		return ctx.Err()

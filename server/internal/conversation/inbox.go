@@ -63,9 +63,9 @@ func (s *Service) loadConversations(ctx context.Context, userID uuid.UUID, ids [
 	conversations, err := database.QueryAll[api.Conversation](ctx, s.pool, `
 		SELECT id, listing_id, renter_id, owner_id, counterpart_name, state, last_message_at, unread_count,
 			CASE WHEN owner_id = user_id THEN lead_status END AS lead_status,
-			EXISTS (SELECT FROM listings WHERE listings.id = listing_id AND status = 'active' AND expires_at > $3) AS is_listing_available
+			EXISTS (SELECT FROM listings WHERE listings.id = listing_id AND status = 'active') AS is_listing_available
 		FROM `+threadsSQL+` WHERE user_id = $1 AND id = ANY($2)
-		ORDER BY last_message_at DESC, id DESC`, userID, ids, s.clock.Now())
+		ORDER BY last_message_at DESC, id DESC`, userID, ids)
 	if err != nil {
 		return nil, fmt.Errorf("read conversations: %w", err)
 	}

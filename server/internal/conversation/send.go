@@ -57,39 +57,33 @@ func (s *Service) appendMessage(ctx context.Context, tx pgx.Tx, thread thread, i
 		return api.Message{}, errBlankText
 	}
 
-	message := api.Message{
-		ID:             input.ID,
-		ConversationID: thread.ID,
-		SenderID:       thread.UserID,
-		Text:           input.Text,
-		SentAt:         s.clock.Now(),
-		Sequence:       thread.LastSequence + 1,
-	}
-	if err := storeMessage(ctx, tx, message); err != nil {
+	message, err := s.storeMessage(ctx, tx, thread, input)
+	if err != nil {
 		return api.Message{}, err
 	}
 	return message, notifyParticipants(ctx, tx, message, *thread.CounterpartID)
 }
 
-func storeMessage(ctx context.Context, tx pgx.Tx, message api.Message) error {
-	result, err := tx.Exec(ctx, `
-		INSERT INTO messages (`+messageColumns+`) VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING`,
-		message.ID, message.ConversationID, message.SenderID, message.Text, message.SentAt, message.Sequence)
-	if err != nil {
-		return fmt.Errorf("insert message: %w", err)
+func (s *Service) storeMessage(ctx context.Context, tx pgx.Tx, thread thread, input api.MessageInput) (api.Message, error) {
+	message, err := database.QueryOne[api.Message](ctx, tx, `
+		INSERT INTO messages (id, conversation_id, sender_id, text, sent_at, sequence) VALUES ($1, $2, $3, $4, $5, $6)
+		ON CONFLICT (id) DO NOTHING RETURNING `+messageColumns,
+		input.ID, thread.ID, thread.UserID, input.Text, s.clock.Now(), thread.LastSequence+1)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Message{}, errMessageIDInUse
 	}
-	if result.RowsAffected() == 0 {
-		return errMessageIDInUse
+	if err != nil {
+		return api.Message{}, fmt.Errorf("insert message: %w", err)
 	}
 
 	_, err = tx.Exec(ctx, `
 		UPDATE conversations SET last_sequence = $2, last_message_at = $3,
-			lead_status = CASE WHEN owner_id = $4 AND lead_status = 'new' THEN 'contacted' ELSE lead_status END
-		WHERE id = $1`, message.ConversationID, message.Sequence, message.SentAt, message.SenderID)
+			lead_status = CASE WHEN $4 AND lead_status = 'new' THEN 'contacted' ELSE lead_status END
+		WHERE id = $1`, thread.ID, message.Sequence, message.SentAt, thread.IsOwner)
 	if err != nil {
-		return fmt.Errorf("update conversation: %w", err)
+		return api.Message{}, fmt.Errorf("update conversation: %w", err)
 	}
-	return nil
+	return message, nil
 }
 
 // notifyParticipants schedules the recipient's e-mail and notification, and publishes the message to both sides.

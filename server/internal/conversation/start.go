@@ -10,11 +10,11 @@ import (
 
 	"thikana/server/api"
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/listing"
 	"thikana/server/internal/statistics"
 )
 
 var (
-	errListingNotFound    = apperror.New(apperror.KindNotFound, "listing_not_found", "This listing could not be found")
 	errListingUnavailable = apperror.New(apperror.KindConflict, "listing_unavailable", "This home is no longer available")
 	errOwnListing         = apperror.New(apperror.KindConflict, "own_listing", "This is your own listing")
 )
@@ -65,15 +65,13 @@ func (s *Service) findOrCreateConversation(ctx context.Context, tx pgx.Tx, rente
 }
 
 func (s *Service) createConversation(ctx context.Context, tx pgx.Tx, renterID, listingID uuid.UUID) (uuid.UUID, error) {
-	now := s.clock.Now()
 	var ownerID uuid.UUID
 	var isAvailable bool
-	err := tx.QueryRow(ctx, `
-		SELECT owner_id, status = 'active' AND expires_at > $2 FROM listings WHERE id = $1 AND published_at IS NOT NULL`,
-		listingID, now).Scan(&ownerID, &isAvailable)
+	err := tx.QueryRow(ctx, `SELECT owner_id, status = 'active' FROM listings WHERE id = $1 AND published_at IS NOT NULL`,
+		listingID).Scan(&ownerID, &isAvailable)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
-		return uuid.Nil, errListingNotFound
+		return uuid.Nil, listing.ErrNotFound
 	case err != nil:
 		return uuid.Nil, fmt.Errorf("read listing: %w", err)
 	case ownerID == renterID:
@@ -87,7 +85,7 @@ func (s *Service) createConversation(ctx context.Context, tx pgx.Tx, renterID, l
 	err = tx.QueryRow(ctx, `
 		INSERT INTO conversations (listing_id, renter_id, owner_id, last_message_at, created_at) VALUES ($1, $2, $3, $4, $4)
 		ON CONFLICT (listing_id, renter_id) DO UPDATE SET created_at = conversations.created_at
-		RETURNING id`, listingID, renterID, ownerID, now).Scan(&conversationID)
+		RETURNING id`, listingID, renterID, ownerID, s.clock.Now()).Scan(&conversationID)
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("insert conversation: %w", err)
 	}

@@ -17,6 +17,9 @@ import (
 	"thikana/server/internal/database"
 )
 
+// ListenerApplicationName identifies the LISTEN connection in pg_stat_activity.
+const ListenerApplicationName = "thikana-listener"
+
 const reconnectDelay = time.Second
 
 // listenForEvents passes published events to the sockets of hub until ctx is cancelled.
@@ -24,7 +27,9 @@ func listenForEvents(ctx context.Context, hub *Hub) error {
 	listener := pgxlisten.Listener{
 		Connect: func(ctx context.Context) (*pgx.Conn, error) {
 			hub.setListening(false)
-			return pgx.ConnectConfig(ctx, hub.pool.Config().ConnConfig)
+			config := hub.pool.Config().ConnConfig
+			config.RuntimeParams["application_name"] = ListenerApplicationName
+			return pgx.ConnectConfig(ctx, config)
 		},
 		LogError: func(ctx context.Context, err error) {
 			if ctx.Err() == nil {
