@@ -20,13 +20,19 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_expiry ON sessions (expires_at);
 
--- email_hash is an HMAC of the address under the server secret.
-CREATE TABLE sign_in_codes (
+-- email_hash is an HMAC of the address under the server secret. request_count counts the codes
+-- sent since the last correct one, in the window that closes at window_ends_at.
+CREATE TABLE email_codes (
     email_hash bytea PRIMARY KEY,
     code_hash bytea,
     attempt_count integer NOT NULL DEFAULT 0,
-    requested_at timestamptz NOT NULL
+    expires_at timestamptz NOT NULL,
+    resend_at timestamptz NOT NULL,
+    request_count integer NOT NULL DEFAULT 0,
+    window_ends_at timestamptz NOT NULL
 );
+CREATE INDEX email_codes_window ON email_codes (window_ends_at);
 
 CREATE TABLE deleted_accounts (email_hash bytea PRIMARY KEY);

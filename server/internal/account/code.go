@@ -6,35 +6,56 @@ import (
 	"encoding/hex"
 	"errors"
 	"fmt"
+	"log/slog"
 	"math/big"
-	netmail "net/mail"
-	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
 
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/database"
 	"thikana/server/internal/mail"
 )
 
 const (
+	codeLength      = 6
 	codeLifetime    = 10 * time.Minute
 	resendInterval  = 60 * time.Second
 	maxCodeAttempts = 5
+	// With maxCodeAttempts, this bounds guessing at 50 of the million codes a day for one address.
+	maxCodesPerWindow = 10
+	codeWindow        = 24 * time.Hour
 	// The HMAC protects a code, so a higher bcrypt cost would only slow sign-in.
 	codeHashCost = bcrypt.MinCost
 )
 
 var (
-	errInvalidEmail = apperror.NewFieldError("email", "Enter an e-mail address like name@example.com")
-	errWrongCode    = apperror.New(apperror.KindInvalid, "wrong_code", "That code is not right. Check the e-mail and try again")
-	errExpiredCode  = apperror.New(apperror.KindInvalid, "expired_code", "That code no longer works. Ask for a new one")
+	errWrongCode   = apperror.New(apperror.KindInvalid, "wrong_code", "That code is not right. Check the e-mail and try again")
+	errNoAttempts  = apperror.New(apperror.KindInvalid, "expired_code", "That code is not right, and it has no tries left. Ask for a new one")
+	errExpiredCode = apperror.New(apperror.KindInvalid, "expired_code", "That code no longer works. Ask for a new one")
+	errCodeNotSent = apperror.New(apperror.KindUnavailable, "mail_unavailable", "We could not send the e-mail. Check the address and try again")
 )
 
-// RequestCode replaces the address's sign-in code and e-mails the new one.
-func (s *Service) RequestCode(ctx context.Context, typedEmail string) error {
-	email, err := normalizeEmail(typedEmail)
+// codePurpose is what a code authorises. The label is part of the hash, so a code serves one purpose only.
+type codePurpose struct {
+	label   string
+	subject string
+	// textFormat takes the code.
+	textFormat string
+}
+
+// codeQuota is the rate-limit state of one address.
+type codeQuota struct {
+	ResendAt     time.Time
+	RequestCount int
+	WindowEndsAt time.Time
+}
+
+// sendCode replaces the address's code and e-mails the new one. It acts alike whether or not the
+// address has an account.
+func (s *Service) sendCode(ctx context.Context, purpose codePurpose, typedEmail string) error {
+	email, err := NormalizeEmail(typedEmail)
 	if err != nil {
 		return err
 	}
@@ -42,74 +63,117 @@ func (s *Service) RequestCode(ctx context.Context, typedEmail string) error {
 	if err != nil {
 		return fmt.Errorf("generate code: %w", err)
 	}
-	code := fmt.Sprintf("%06d", number)
-	codeHash, err := bcrypt.GenerateFromPassword(s.digestCode(email, code), codeHashCost)
+	code := fmt.Sprintf("%0*d", codeLength, number)
+	codeHash, err := bcrypt.GenerateFromPassword(s.digestCode(purpose, email, code), codeHashCost)
 	if err != nil {
 		return fmt.Errorf("hash code: %w", err)
 	}
-
-	now := s.clock.Now()
-	result, err := s.pool.Exec(ctx, `
-		INSERT INTO sign_in_codes (email_hash, code_hash, requested_at) VALUES ($1, $2, $3)
-		ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, requested_at = $3, attempt_count = 0
-		WHERE sign_in_codes.requested_at <= $4`,
-		s.hashEmail(email), codeHash, now, now.Add(-resendInterval))
-	if err != nil {
-		return fmt.Errorf("store code: %w", err)
-	}
-	if result.RowsAffected() == 0 {
-		return apperror.NewRateLimited("We have just sent a code. Wait a minute before asking for another", resendInterval)
-	}
-	return s.mailer.Send(ctx, mail.Message{
-		To:      email,
-		Subject: "Your Thikana code",
-		Text:    "Your Thikana code is " + code + ".\n\nIt works for 10 minutes. Never share it with anyone.\n",
-	})
-}
-
-// consumeCode counts one attempt, and invalidates the code if typedCode matches it.
-func (s *Service) consumeCode(ctx context.Context, email, typedCode string) error {
 	emailHash := s.hashEmail(email)
-	var codeHash []byte
-	err := s.pool.QueryRow(ctx, `
-		UPDATE sign_in_codes SET attempt_count = attempt_count + 1
-		WHERE email_hash = $1 AND code_hash IS NOT NULL AND attempt_count < $2 AND requested_at > $3
-		RETURNING code_hash`,
-		emailHash, maxCodeAttempts, s.clock.Now().Add(-codeLifetime)).Scan(&codeHash)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return errExpiredCode
-	}
-	if err != nil {
-		return fmt.Errorf("count code attempt: %w", err)
+	if err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return s.storeCode(ctx, tx, emailHash, codeHash) }); err != nil {
+		return err
 	}
 
-	code := strings.Join(strings.Fields(typedCode), "")
-	if bcrypt.CompareHashAndPassword(codeHash, s.digestCode(email, code)) != nil {
-		return errWrongCode
-	}
-	result, err := s.pool.Exec(ctx, `UPDATE sign_in_codes SET code_hash = NULL WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash)
-	if err != nil {
-		return fmt.Errorf("invalidate code: %w", err)
-	}
-	if result.RowsAffected() == 0 {
-		return errExpiredCode
+	// A client that disconnects must not cancel the send, which has its own timeout.
+	message := mail.Message{To: email, Subject: purpose.subject, Text: fmt.Sprintf(purpose.textFormat, code)}
+	if err := s.mailer.Send(context.WithoutCancel(ctx), message); err != nil {
+		slog.Error("send code", "error", err)
+		return s.withdrawCode(ctx, emailHash, codeHash)
 	}
 	return nil
 }
 
-func (s *Service) digestCode(email, code string) []byte {
-	return hex.AppendEncode(nil, s.computeMAC("code", email+" "+code))
+func (s *Service) storeCode(ctx context.Context, tx pgx.Tx, emailHash, codeHash []byte) error {
+	now := s.clock.Now()
+	// The no-op update locks an existing row and returns it.
+	quota, err := database.QueryOne[codeQuota](ctx, tx, `
+		INSERT INTO email_codes (email_hash, expires_at, resend_at, window_ends_at) VALUES ($1, $2, $2, $2)
+		ON CONFLICT (email_hash) DO UPDATE SET email_hash = excluded.email_hash
+		RETURNING resend_at, request_count, window_ends_at`, emailHash, now)
+	if err != nil {
+		return fmt.Errorf("lock code: %w", err)
+	}
+	if !now.Before(quota.WindowEndsAt) {
+		quota.RequestCount, quota.WindowEndsAt = 0, now.Add(codeWindow)
+	}
+	if err := quota.check(now); err != nil && !s.options.DisableRateLimits {
+		return err
+	}
+
+	_, err = tx.Exec(ctx, `
+		UPDATE email_codes
+		SET code_hash = $2, attempt_count = 0, expires_at = $3, resend_at = $4, request_count = $5, window_ends_at = $6
+		WHERE email_hash = $1`,
+		emailHash, codeHash, now.Add(codeLifetime), now.Add(resendInterval), quota.RequestCount+1, quota.WindowEndsAt)
+	if err != nil {
+		return fmt.Errorf("store code: %w", err)
+	}
+	return nil
 }
 
-func (s *Service) hashEmail(email string) []byte {
-	return s.computeMAC("email", email)
+func (q codeQuota) check(now time.Time) error {
+	if q.RequestCount >= maxCodesPerWindow {
+		return apperror.NewRateLimited("We have sent many codes to this address today. Please try again tomorrow", q.WindowEndsAt.Sub(now))
+	}
+	if now.Before(q.ResendAt) {
+		return apperror.NewRateLimited("We have just sent a code. Wait a minute before asking for another", q.ResendAt.Sub(now))
+	}
+	return nil
 }
 
-func normalizeEmail(typedEmail string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(typedEmail))
-	address, err := netmail.ParseAddress(email)
-	if err != nil || address.Address != email {
-		return "", errInvalidEmail
+// withdrawCode invalidates a code that was not delivered, lets the user ask again at once, and returns
+// errCodeNotSent. A code that was already tried still counts towards maxCodesPerWindow.
+func (s *Service) withdrawCode(ctx context.Context, emailHash, codeHash []byte) error {
+	_, err := s.pool.Exec(ctx, `
+		UPDATE email_codes SET code_hash = NULL, resend_at = $3, request_count = request_count - (attempt_count = 0)::integer
+		WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash, s.clock.Now())
+	if err != nil {
+		return fmt.Errorf("withdraw code: %w", err)
+	}
+	return errCodeNotSent
+}
+
+// consumeCode counts one attempt. If typedCode matches, it invalidates the code and returns the normalised address.
+func (s *Service) consumeCode(ctx context.Context, purpose codePurpose, typedEmail, typedCode string) (string, error) {
+	email, err := NormalizeEmail(typedEmail)
+	if err != nil {
+		return "", err
+	}
+	code, err := normalizeCode(typedCode)
+	if err != nil {
+		return "", err
+	}
+
+	emailHash := s.hashEmail(email)
+	var codeHash []byte
+	var attemptCount int
+	err = s.pool.QueryRow(ctx, `
+		UPDATE email_codes SET attempt_count = attempt_count + 1
+		WHERE email_hash = $1 AND code_hash IS NOT NULL AND attempt_count < $2 AND expires_at > $3
+		RETURNING code_hash, attempt_count`, emailHash, maxCodeAttempts, s.clock.Now()).Scan(&codeHash, &attemptCount)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return "", errExpiredCode
+	}
+	if err != nil {
+		return "", fmt.Errorf("count code attempt: %w", err)
+	}
+
+	if bcrypt.CompareHashAndPassword(codeHash, s.digestCode(purpose, email, code)) != nil {
+		if attemptCount == maxCodeAttempts {
+			return "", errNoAttempts
+		}
+		return "", errWrongCode
+	}
+	result, err := s.pool.Exec(ctx, `
+		UPDATE email_codes SET code_hash = NULL, request_count = 0 WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash)
+	if err != nil {
+		return "", fmt.Errorf("invalidate code: %w", err)
+	}
+	if result.RowsAffected() == 0 {
+		return "", errExpiredCode
 	}
 	return email, nil
+}
+
+func (s *Service) digestCode(purpose codePurpose, email, code string) []byte {
+	return hex.AppendEncode(nil, s.computeMAC(purpose.label, email+" "+code))
 }

@@ -1,5 +1,104 @@
 package account
 
-import "context"
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
 
-func (s *Service) PurgeAccounts(ctx context.Context) error { return nil }
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"thikana/server/internal/apperror"
+	"thikana/server/internal/listing"
+)
+
+const (
+	// The purge runs daily, so 28 days keeps the promise of deletion within 30.
+	purgeDelay     = 28 * 24 * time.Hour
+	purgeBatchSize = 500
+)
+
+var deletionPurpose = codePurpose{
+	label:   "deletion code",
+	subject: "Delete your Thikana account",
+	textFormat: "Your account deletion code is %s.\n\nEntering it deletes your Thikana account for good. It works for 10 minutes.\n" +
+		"If you did not ask for it, ignore this e-mail. Never share it with anyone.\n",
+}
+
+// ErrNoAccount reports that the address of a correct deletion code has no account.
+var ErrNoAccount = apperror.New(apperror.KindNotFound, "no_account", "There is no Thikana account with this e-mail address")
+
+// RequestDeletion removes the user's listings, revokes their sessions and schedules the purge.
+// Repeating it does not postpone the purge.
+func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
+	now := s.clock.Now()
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		var email string
+		err := tx.QueryRow(ctx, `
+			UPDATE users SET deletion_requested_at = coalesce(deletion_requested_at, $2) WHERE id = $1
+			RETURNING email`, userID, now).Scan(&email)
+		if err != nil {
+			return fmt.Errorf("mark user deleted: %w", err)
+		}
+		_, err = tx.Exec(ctx, `INSERT INTO deleted_accounts (email_hash) VALUES ($1) ON CONFLICT DO NOTHING`, s.hashEmail(email))
+		if err != nil {
+			return fmt.Errorf("record deleted address: %w", err)
+		}
+		if err := listing.RemoveOwnedListings(ctx, tx, now, userID); err != nil {
+			return err
+		}
+		return RevokeSessions(ctx, tx, userID)
+	})
+}
+
+// RequestDeletionCode e-mails a code that authorises DeleteByCode.
+func (s *Service) RequestDeletionCode(ctx context.Context, typedEmail string) error {
+	return s.sendCode(ctx, deletionPurpose, typedEmail)
+}
+
+// DeleteByCode is RequestDeletion for a user with no session.
+func (s *Service) DeleteByCode(ctx context.Context, typedEmail, typedCode string) error {
+	email, err := s.consumeCode(ctx, deletionPurpose, typedEmail, typedCode)
+	if err != nil {
+		return err
+	}
+	var userID uuid.UUID
+	err = s.pool.QueryRow(ctx, `SELECT id FROM users WHERE email = $1`, email).Scan(&userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return ErrNoAccount
+	}
+	if err != nil {
+		return fmt.Errorf("find user: %w", err)
+	}
+	return s.RequestDeletion(ctx, userID)
+}
+
+// PurgeAccounts deletes the users whose deletion request is purgeDelay old, and the expired sessions
+// and codes. Foreign keys delete the users' other rows.
+func (s *Service) PurgeAccounts(ctx context.Context) error {
+	now := s.clock.Now()
+	return errors.Join(
+		s.deleteInBatches(ctx, now.Add(-purgeDelay), `
+			DELETE FROM users WHERE id = ANY (ARRAY(SELECT id FROM users WHERE deletion_requested_at <= $1 LIMIT $2))`),
+		s.deleteInBatches(ctx, now, `
+			DELETE FROM sessions WHERE id = ANY (ARRAY(SELECT id FROM sessions WHERE expires_at <= $1 LIMIT $2))`),
+		// A code requested at the end of its window stays valid for codeLifetime.
+		s.deleteInBatches(ctx, now.Add(-codeLifetime), `
+			DELETE FROM email_codes
+			WHERE email_hash = ANY (ARRAY(SELECT email_hash FROM email_codes WHERE window_ends_at <= $1 LIMIT $2 FOR UPDATE))`),
+	)
+}
+
+// deleteInBatches repeats statement, which takes cutoff and a row limit, until no row is left.
+func (s *Service) deleteInBatches(ctx context.Context, cutoff time.Time, statement string) error {
+	for {
+		result, err := s.pool.Exec(ctx, statement, cutoff, purgeBatchSize)
+		if err != nil {
+			return fmt.Errorf("purge rows: %w", err)
+		}
+		if result.RowsAffected() < purgeBatchSize {
+			return nil
+		}
+	}
+}

@@ -11,22 +11,39 @@ import (
 	"thikana/server/internal/mail"
 )
 
-// Service holds the account rules and their SQL.
-type Service struct {
-	pool   *pgxpool.Pool
-	clock  clock.Clock
-	mailer *mail.Sender
-	secret []byte
+// Options configure a Service.
+type Options struct {
+	// Secret signs the tokens and keys the hashes.
+	Secret string
+	// DisableRateLimits lifts the resend interval and the daily cap on codes.
+	DisableRateLimits bool
 }
 
-// NewService returns a Service that signs tokens and keys its hashes with secret.
+// Service holds the account rules and their SQL.
+type Service struct {
+	pool    *pgxpool.Pool
+	clock   clock.Clock
+	mailer  *mail.Sender
+	options Options
+}
+
+// NewService returns a Service.
 func NewService(pool *pgxpool.Pool, clock clock.Clock, mailer *mail.Sender, secret string) *Service {
-	return &Service{pool: pool, clock: clock, mailer: mailer, secret: []byte(secret)}
+	return &Service{pool: pool, clock: clock, mailer: mailer, options: Options{Secret: secret}}
+}
+
+// DisableRateLimits lifts the resend interval and the daily cap on codes.
+func (s *Service) DisableRateLimits() {
+	s.options.DisableRateLimits = true
 }
 
 // computeMAC returns the HMAC of value. Each use has its own label, so one cannot stand for another.
 func (s *Service) computeMAC(label, value string) []byte {
-	mac := hmac.New(sha256.New, s.secret)
+	mac := hmac.New(sha256.New, []byte(s.options.Secret))
 	mac.Write([]byte(label + ":" + value))
 	return mac.Sum(nil)
+}
+
+func (s *Service) hashEmail(email string) []byte {
+	return s.computeMAC("email", email)
 }

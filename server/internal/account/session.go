@@ -12,6 +12,7 @@ import (
 
 	"thikana/server/internal/apperror"
 	"thikana/server/internal/database"
+	"thikana/server/internal/realtime"
 )
 
 const sessionLifetime = 180 * 24 * time.Hour
@@ -45,6 +46,24 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 		return Session{}, fmt.Errorf("read session: %w", err)
 	}
 	return session, nil
+}
+
+// SignOut revokes session and closes its sockets.
+func (s *Service) SignOut(ctx context.Context, session Session) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, session.ID); err != nil {
+			return fmt.Errorf("delete session: %w", err)
+		}
+		return realtime.PublishRevocation(ctx, tx, session.UserID)
+	})
+}
+
+// RevokeSessions deletes every session of userID, and closes the user's sockets when tx commits.
+func RevokeSessions(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE user_id = $1`, userID); err != nil {
+		return fmt.Errorf("delete sessions: %w", err)
+	}
+	return realtime.PublishRevocation(ctx, tx, userID)
 }
 
 // createSession inserts a session for userID and returns its bearer token.

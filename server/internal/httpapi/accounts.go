@@ -24,3 +24,11 @@ func (h *handler) UpdateCurrentUser(ctx context.Context, request api.UpdateCurre
 	user, err := h.Accounts.UpdateUser(ctx, getUserID(ctx), *request.Body)
 	return api.UpdateCurrentUser200JSONResponse(user), err
 }
+
+func (h *handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
+	return api.SignOut204Response{}, h.Accounts.SignOut(ctx, getSession(ctx))
+}
+
+func (h *handler) RequestAccountDeletion(ctx context.Context, _ api.RequestAccountDeletionRequestObject) (api.RequestAccountDeletionResponseObject, error) {
+	return api.RequestAccountDeletion204Response{}, h.Accounts.RequestDeletion(ctx, getUserID(ctx))
+}
