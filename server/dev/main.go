@@ -58,7 +58,7 @@ func runServer(ctx context.Context) (err error) {
 	}
 	defer func() { err = errors.Join(err, box.Close()) }()
 
-	listener, err := net.Listen("tcp", box.Config.HTTPAddress)
+	listener, err := net.Listen("tcp", box.Config.HTTP.Address)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}

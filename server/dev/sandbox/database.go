@@ -5,7 +5,6 @@ import (
 	"context"
 	"crypto/rand"
 	"errors"
-	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -32,14 +31,14 @@ func GetDatabaseURL() string {
 func CreateMissingDatabase(ctx context.Context, databaseURL string) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return database.ErrMalformedURL
 	}
 	connection, err := pgx.ConnectConfig(ctx, config)
 	if err == nil {
 		return connection.Close(ctx)
 	}
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); !ok || databaseError.Code != invalidCatalogName {
-		return fmt.Errorf("%w (%w)", database.ErrUnreachable, err)
+		return database.NewConnectionError(err)
 	}
 	return executeMaintenance(ctx, databaseURL, "CREATE DATABASE "+pgx.Identifier{config.Database}.Sanitize())
 }
@@ -49,7 +48,7 @@ func CreateMissingDatabase(ctx context.Context, databaseURL string) error {
 func CreateTemporaryDatabase(ctx context.Context) (string, func() error, error) {
 	serverURL, err := url.Parse(GetDatabaseURL())
 	if err != nil || serverURL.Scheme == "" {
-		return "", nil, errors.New("DATABASE_URL must be a postgres:// URL")
+		return "", nil, database.ErrMalformedURL
 	}
 	name := "thikana_temporary_" + strings.ToLower(rand.Text())
 	serverURL.Path = "/" + name
@@ -67,12 +66,12 @@ func CreateTemporaryDatabase(ctx context.Context) (string, func() error, error) 
 func executeMaintenance(ctx context.Context, databaseURL, statement string) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return database.ErrMalformedURL
 	}
 	config.Database = maintenanceDatabase
 	connection, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
-		return fmt.Errorf("%w (%w)", database.ErrUnreachable, err)
+		return database.NewConnectionError(err)
 	}
 	_, err = connection.Exec(ctx, statement)
 	return errors.Join(err, connection.Close(ctx))

@@ -21,12 +21,9 @@ import (
 
 const (
 	connectTimeout = 5 * time.Second
-	// Each running job holds one connection for its advisory lock, so pgx's default of 4 is too few.
+	// Every job can use a connection at once, so pgx's default of 4 would leave none for requests.
 	defaultMaxConnections = 16
 )
-
-// ErrUnreachable reports that no connection to DATABASE_URL could be made.
-var ErrUnreachable = errors.New("cannot connect to PostgreSQL: start it, or set DATABASE_URL to its address")
 
 // Querier is the part of pgx that a pool and a transaction share.
 type Querier interface {
@@ -39,7 +36,7 @@ type Querier interface {
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+		return nil, ErrMalformedURL
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	if !strings.Contains(databaseURL, "pool_max_conns") {
@@ -52,19 +49,19 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
-		return nil, fmt.Errorf("%w (%w)", ErrUnreachable, err)
+		return nil, NewConnectionError(err)
 	}
 
 	db := stdlib.OpenDBFromPool(pool)
-	if err := errors.Join(Migrate(ctx, db), db.Close()); err != nil {
+	if err := errors.Join(applyMigrations(ctx, db), db.Close()); err != nil {
 		pool.Close()
 		return nil, err
 	}
 	return pool, nil
 }
 
-// Migrate applies the pending migrations under a session lock, so that processes can start together.
-func Migrate(ctx context.Context, db *sql.DB) error {
+// applyMigrations runs under a session lock, so that processes can start together.
+func applyMigrations(ctx context.Context, db *sql.DB) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"log/slog"
@@ -12,6 +13,7 @@ import (
 
 	"thikana/server/api"
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/database"
 )
 
 // PostgreSQL reports these SQLSTATE codes for NUL and invalid UTF-8 in text and in JSON.
@@ -32,10 +34,19 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindUnavailable:      http.StatusServiceUnavailable,
 }
 
-var errUnstorableText = apperror.New(apperror.KindInvalid, "invalid_text", "The text contains a character that cannot be saved")
+var (
+	errUnstorableText = apperror.New(apperror.KindInvalid, "invalid_text", "The text contains a character that cannot be saved")
+	errUnavailable    = apperror.New(apperror.KindUnavailable, "service_unavailable", "Thikana is not available right now. Please try again in a moment")
+)
 
-// writeError maps err to the API's error body. An error with no code is logged and hidden from the client.
 func writeError(w http.ResponseWriter, r *http.Request, err error) {
+	status, body := translateError(w, r, err)
+	writeJSON(w, status, body)
+}
+
+// translateError returns the status and the body for err, and sets Retry-After on w when it applies.
+// An error with no code is logged and hidden from the client.
+func translateError(w http.ResponseWriter, r *http.Request, err error) (int, api.ErrorBody) {
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok &&
 		(databaseError.Code == characterNotInRepertoire || databaseError.Code == untranslatableCharacter) {
 		err = errUnstorableText
@@ -43,20 +54,24 @@ func writeError(w http.ResponseWriter, r *http.Request, err error) {
 
 	refusal, ok := errors.AsType[*apperror.Error](err)
 	if !ok {
-		if r.Context().Err() == nil {
+		isAbandoned := errors.Is(r.Context().Err(), context.Canceled)
+		if !isAbandoned {
 			slog.Error("request failed", "route", r.Pattern, "error", err)
 		}
-		writeJSON(w, http.StatusInternalServerError, api.ErrorBody{Code: "internal_error", Message: "Something went wrong on our side. Please try again"})
-		return
+		if !isAbandoned && !database.IsTransient(err) {
+			return http.StatusInternalServerError, api.ErrorBody{Code: "internal_error", Message: "Something went wrong on our side. Please try again"}
+		}
+		refusal = errUnavailable
 	}
 	if refusal.RetryAfter > 0 {
 		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
 	}
-	writeJSON(w, statusByKind[refusal.Kind], api.ErrorBody{Code: refusal.Code, Message: refusal.Message, FieldErrors: refusal.FieldErrors})
+	return statusByKind[refusal.Kind], api.ErrorBody{Code: refusal.Code, Message: refusal.Message, FieldErrors: refusal.FieldErrors}
 }
 
 func writeJSON(w http.ResponseWriter, status int, body any) {
 	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("Cache-Control", "no-store")
 	w.WriteHeader(status)
 	if err := json.NewEncoder(w).Encode(body); err != nil {
 		slog.Debug("write response", "error", err)

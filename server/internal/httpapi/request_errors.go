@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"os"
 	"slices"
 	"strings"
 
@@ -20,6 +21,8 @@ var (
 	errBodyTooLarge  = apperror.New(apperror.KindTooLarge, "body_too_large", "The request is too large")
 	errRouteNotFound = apperror.New(apperror.KindNotFound, "route_not_found", "There is no such route")
 	errMalformedBody = apperror.New(apperror.KindInvalid, "malformed_body", "The request body must be valid JSON, sent as application/json")
+	// This is a 503, so that the app sends the request again.
+	errSlowBody = apperror.New(apperror.KindUnavailable, "request_timeout", "The connection is too slow. Please try again")
 )
 
 // writeRequestError answers a request that the validator or the generated server refused.
@@ -31,6 +34,9 @@ func writeRequestError(w http.ResponseWriter, r *http.Request, err error) {
 func translateRequestError(err error) *apperror.Error {
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return errBodyTooLarge
+	}
+	if errors.Is(err, os.ErrDeadlineExceeded) {
+		return errSlowBody
 	}
 	if _, ok := errors.AsType[*openapi3filter.SecurityRequirementsError](err); ok {
 		return account.ErrUnauthenticated

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"slices"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -15,7 +16,12 @@ import (
 	"thikana/server/internal/config"
 )
 
-const maxJSONBodyBytes = 64 << 10
+const maxBodyBytes = 64 << 10
+
+var (
+	commonHeaders  = map[string]string{"X-Content-Type-Options": "nosniff"}
+	privateHeaders = map[string]string{"Cache-Control": "no-store"}
+)
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
@@ -23,29 +29,50 @@ func init() {
 
 // NewRouter returns the handler for every route.
 func NewRouter(config config.Config, services Services) (http.Handler, error) {
-	h := &handler{Services: services}
-	jsonRoutes, err := buildJSONRoutes(h)
-	if err != nil {
-		return nil, err
-	}
-
-	// The validator buffers bodies and gzip is wasted on images, so the stream routes bypass both.
-	mux := http.NewServeMux()
-	mux.Handle("GET /tiles/{z}/{x}/{y}", streamHandler(h.getTile))
-	mux.Handle("GET /photos/{id}", streamHandler(h.getPhoto))
-	mux.Handle("GET /photos/{id}/card", streamHandler(h.getCardPhoto))
-	mux.Handle("POST /photos", h.authenticate(streamHandler(h.uploadPhoto)))
-	mux.Handle("GET /socket", streamHandler(h.openSocket))
-	mux.Handle("/", gzhttp.GzipHandler(http.MaxBytesHandler(h.authenticate(jsonRoutes), maxJSONBodyBytes)))
-	return mux, nil
-}
-
-// buildJSONRoutes returns the generated server behind the OpenAPI request validator.
-func buildJSONRoutes(h *handler) (http.Handler, error) {
 	specification, err := api.LoadSpecification()
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
+	limiter, err := newRateLimiter(config)
+	if err != nil {
+		return nil, err
+	}
+	if config.DisableRateLimits {
+		services.Accounts.DisableRateLimits()
+	}
+	h := &handler{Services: services}
+	mux := http.NewServeMux()
+	mux.Handle("/", streamHandler(func(http.ResponseWriter, *http.Request) error { return errRouteNotFound }))
+
+	// mountBuffered adds a route whose request and response are small enough to hold in memory.
+	mountBuffered := func(pattern string, next http.Handler) {
+		next = limitDuration(config.HTTP.RequestTimeout, setHeaders(privateHeaders, next))
+		mux.Handle(pattern, http.MaxBytesHandler(gzhttp.GzipHandler(next), maxBodyBytes))
+	}
+	generatedServer := buildGeneratedServer(h, specification)
+	for path, pathItem := range specification.Paths.Map() {
+		for method, operation := range pathItem.Operations() {
+			if !slices.Contains(operation.Tags, "stream") {
+				mountBuffered(method+" "+path, h.authenticate(limiter.limitRate(operation.OperationID, generatedServer)))
+			}
+		}
+	}
+	pages := &pageHandler{accounts: services.Accounts, limiter: limiter, operatorContact: config.OperatorContact}
+	for pattern, page := range pages.listRoutes() {
+		mountBuffered(pattern, setHeaders(pageHeaders, page))
+	}
+
+	// The validator buffers bodies and gzip is wasted on images, so the stream routes bypass both.
+	mux.Handle("GET /tiles/{z}/{x}/{y}", streamHandler(h.getTile))
+	mux.Handle("GET /photos/{id}", streamHandler(h.getPhoto))
+	mux.Handle("GET /photos/{id}/card", streamHandler(h.getCardPhoto))
+	mux.Handle("POST /photos", allowSlowUpload(config.HTTP.ReadTimeout, h.authenticate(limiter.limitRate("uploadPhoto", streamHandler(h.uploadPhoto)))))
+	mux.Handle("GET /socket", streamHandler(h.openSocket))
+	return setHeaders(commonHeaders, mux), nil
+}
+
+// buildGeneratedServer returns the generated server behind the OpenAPI request validator.
+func buildGeneratedServer(h *handler, specification *openapi3.T) http.Handler {
 	validate := validator.OapiRequestValidatorWithOptions(specification, &validator.Options{
 		Options: openapi3filter.Options{SkipSettingDefaults: true, AuthenticationFunc: requireSession},
 		ErrorHandlerWithOpts: func(_ context.Context, err error, w http.ResponseWriter, r *http.Request, _ validator.ErrorHandlerOpts) {
@@ -56,14 +83,5 @@ func buildJSONRoutes(h *handler) (http.Handler, error) {
 		RequestErrorHandlerFunc:  writeRequestError,
 		ResponseErrorHandlerFunc: writeError,
 	})
-	return validate(api.HandlerWithOptions(strictServer, api.StdHTTPServerOptions{ErrorHandlerFunc: writeRequestError})), nil
-}
-
-// streamHandler is a handler outside the generated server. It returns an error only before it has written.
-type streamHandler func(w http.ResponseWriter, r *http.Request) error
-
-func (handle streamHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	if err := handle(w, r); err != nil {
-		writeError(w, r, err)
-	}
+	return validate(api.HandlerWithOptions(strictServer, api.StdHTTPServerOptions{ErrorHandlerFunc: writeRequestError}))
 }

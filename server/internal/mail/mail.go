@@ -6,9 +6,12 @@ import (
 	"crypto/tls"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	netmail "net/mail"
 	"net/smtp"
+	"net/textproto"
+	"strings"
 	"time"
 
 	"github.com/jordan-wright/email"
@@ -68,6 +71,7 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("connect to SMTP server: %w", err)
 	}
 	defer connection.Close()
+	defer context.AfterFunc(ctx, func() { connection.Close() })()
 	if err := connection.SetDeadline(deadline); err != nil {
 		return fmt.Errorf("set SMTP deadline: %w", err)
 	}
@@ -77,7 +81,15 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("open SMTP session: %w", err)
 	}
 	if err := s.transmitMessage(client, message.To, content); err != nil {
+		// The server's reply can quote the recipient or the message, and errors are logged.
+		if reply, ok := errors.AsType[*textproto.Error](err); ok {
+			reply.Msg = "refused by the SMTP server"
+		}
 		return fmt.Errorf("transmit message: %w", err)
+	}
+	// The server has accepted the message, so a failed QUIT is not a failed send.
+	if err := client.Quit(); err != nil {
+		slog.Debug("close SMTP session", "error", err)
 	}
 	return nil
 }
@@ -85,6 +97,10 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 func (s *Sender) openSession(connection net.Conn) (*smtp.Client, error) {
 	client, err := smtp.NewClient(connection, s.host)
 	if err != nil {
+		return nil, err
+	}
+	// Some relays refuse net/smtp's default name, "localhost".
+	if err := client.Hello(s.from.Address[strings.LastIndex(s.from.Address, "@")+1:]); err != nil {
 		return nil, err
 	}
 	if !connection.RemoteAddr().(*net.TCPAddr).IP.IsLoopback() {
@@ -115,8 +131,5 @@ func (s *Sender) transmitMessage(client *smtp.Client, recipient string, content 
 	if _, err := writer.Write(content); err != nil {
 		return err
 	}
-	if err := writer.Close(); err != nil {
-		return err
-	}
-	return client.Quit()
+	return writer.Close()
 }
