@@ -5,8 +5,6 @@ import (
 	"context"
 	"errors"
 	"maps"
-	"net"
-	"net/http"
 
 	"thikana/server/dev/fakeclock"
 	"thikana/server/dev/fakepush"
@@ -56,11 +54,6 @@ func Open(ctx context.Context, options Options) (*Sandbox, error) {
 		return nil, errors.Join(err, smtpMailbox.Close())
 	}
 	return sandbox, nil
-}
-
-// Serve is Application.Serve with the sandbox's HTTP settings.
-func (s *Sandbox) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
-	return s.Application.Serve(ctx, s.Config.HTTP, listener, handler)
 }
 
 // Close releases the database pool, the mailbox and the application's files.

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/phone"
 )
 
 // maxEmailLength is the longest address that fits in an SMTP path (RFC 5321).
@@ -52,13 +53,13 @@ func NormalizeEmail(typedEmail string) (string, error) {
 	return email, nil
 }
 
-// normalizeCode returns the digits of typedCode, which may be among other text.
+// normalizeCode returns the digits of typedCode, which may be in any script and among other text.
 func normalizeCode(typedCode string) (string, error) {
 	code := strings.Map(func(character rune) rune {
 		if !unicode.IsDigit(character) {
 			return -1
 		}
-		return character
+		return phone.ConvertDigit(character)
 	}, typedCode)
 	if len(code) != codeLength {
 		return "", errMalformedCode

@@ -52,7 +52,7 @@ func TestNormalizeEmailNamesCauseOfRefusal(t *testing.T) {
 }
 
 func TestNormalizeCodeAcceptsPastedForms(t *testing.T) {
-	for _, typed := range []string{"012345", " 012 345\n", "012-345", "\u200e012345", "Your Thikana code is 012345."} {
+	for _, typed := range []string{"012345", " 012 345\n", "012-345", "\u200e012345", "०१२३४५", "Your Thikana code is 012345."} {
 		actual, err := normalizeCode(typed)
 		assert.NoError(t, err, "%q", typed)
 		assert.Equal(t, "012345", actual, "%q", typed)

@@ -28,13 +28,8 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, mailer *mail.Sender, secret string) *Service {
-	return &Service{pool: pool, clock: clock, mailer: mailer, options: Options{Secret: secret}}
-}
-
-// DisableRateLimits lifts the resend interval and the daily cap on codes.
-func (s *Service) DisableRateLimits() {
-	s.options.DisableRateLimits = true
+func NewService(pool *pgxpool.Pool, clock clock.Clock, mailer *mail.Sender, options Options) *Service {
+	return &Service{pool: pool, clock: clock, mailer: mailer, options: options}
 }
 
 // computeMAC returns the HMAC of value. Each use has its own label, so one cannot stand for another.

@@ -41,6 +41,7 @@ type Application struct {
 	Services  httpapi.Services
 	Handler   http.Handler
 	Scheduler *scheduler.Scheduler
+	settings  config.HTTP
 }
 
 // New builds an Application. The caller must Close it.
@@ -57,6 +58,7 @@ func New(config config.Config, dependencies Dependencies) (*Application, error) 
 		Services:  services,
 		Handler:   handler,
 		Scheduler: scheduler.New(dependencies.Pool, listJobs(services)),
+		settings:  config.HTTP,
 	}, nil
 }
 
@@ -94,13 +96,13 @@ func buildServices(config config.Config, dependencies Dependencies) (httpapi.Ser
 	pool, clock := dependencies.Pool, dependencies.Clock
 	return httpapi.Services{
 		Pool:          pool,
-		Accounts:      account.NewService(pool, clock, mailer, config.Secret),
+		Accounts:      account.NewService(pool, clock, mailer, account.Options{Secret: config.Secret, DisableRateLimits: config.DisableRateLimits}),
 		Alerts:        alert.NewService(pool, clock),
 		Conversations: conversation.NewService(pool, clock, mailer),
 		Favourites:    favourite.NewService(pool, clock),
 		Gazetteer:     gazetteer,
 		Listings:      listing.NewService(pool, clock, gazetteer),
-		Moderation:    moderation.NewService(pool, clock, mailer),
+		Moderation:    moderation.NewService(pool, clock),
 		Notifications: notification.NewService(pool, clock, dependencies.PushGateway),
 		Photos:        photo.NewService(pool, clock, photoStorage),
 		Search:        search.NewService(pool, clock, gazetteer),

@@ -9,8 +9,6 @@ import (
 	"time"
 
 	"golang.org/x/sync/errgroup"
-
-	"thikana/server/internal/config"
 )
 
 const (
@@ -23,13 +21,13 @@ const (
 
 // Serve answers requests on listener with handler and runs the background work. When ctx is
 // cancelled, it drains the requests and sockets and returns.
-func (a *Application) Serve(ctx context.Context, settings config.HTTP, listener net.Listener, handler http.Handler) error {
+func (a *Application) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
 		Handler:        handler,
 		MaxHeaderBytes: maxHeaderBytes,
-		ReadTimeout:    settings.ReadTimeout,
+		ReadTimeout:    a.settings.ReadTimeout,
 		WriteTimeout:   writeTimeout,
-		IdleTimeout:    settings.IdleTimeout,
+		IdleTimeout:    a.settings.IdleTimeout,
 	}
 
 	group, ctx := errgroup.WithContext(ctx)

@@ -5,13 +5,26 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"log/slog"
 	"net/http"
 	"runtime/debug"
 	"time"
+
+	"github.com/felixge/httpsnoop"
 )
 
 // A 10 MB photo arrives in this time at 17 KB a second, and the app's resized photos at under 1 KB a second.
 const maxUploadDuration = 10 * time.Minute
+
+// LogRequests logs each request to router by its route pattern. A URL holds what the user searched
+// for and unguessable photo ids, so it is never logged.
+func LogRequests(router http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		metrics := httpsnoop.CaptureMetrics(router, w, r)
+		slog.Info("request", "route", r.Pattern, "status", metrics.Code,
+			"duration_ms", float64(metrics.Duration.Microseconds())/1000, "response_bytes", metrics.Written)
+	})
+}
 
 // streamHandler is a handler outside the generated server. It returns an error only before it has
 // written. A panic in it, or in a handler that it calls, is logged and answered with a 500.

@@ -37,9 +37,6 @@ func NewRouter(config config.Config, services Services) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	if config.DisableRateLimits {
-		services.Accounts.DisableRateLimits()
-	}
 	h := &handler{Services: services}
 	mux := http.NewServeMux()
 	mux.Handle("/", streamHandler(func(http.ResponseWriter, *http.Request) error { return errRouteNotFound }))

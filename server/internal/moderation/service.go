@@ -13,7 +13,6 @@ import (
 	"thikana/server/api"
 	"thikana/server/internal/apperror"
 	"thikana/server/internal/clock"
-	"thikana/server/internal/mail"
 )
 
 var (
@@ -28,7 +27,7 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, _ *mail.Sender) *Service {
+func NewService(pool *pgxpool.Pool, clock clock.Clock) *Service {
 	return &Service{pool: pool, clock: clock}
 }
 

@@ -26,7 +26,7 @@ func Normalize(typed string) (string, bool) {
 func normalizeCharacter(character rune) rune {
 	switch {
 	case unicode.IsDigit(character):
-		return '0' + getDigitValue(character)
+		return ConvertDigit(character)
 	case character == '＋':
 		return '+'
 	case character == '−', unicode.In(character, unicode.White_Space, unicode.Punct, unicode.Cf):
@@ -35,11 +35,11 @@ func normalizeCharacter(character rune) rune {
 	return character
 }
 
-// getDigitValue relies on Unicode encoding decimal digits in contiguous runs from 0 to 9.
-func getDigitValue(digit rune) rune {
+// ConvertDigit returns the ASCII form of any script's decimal digit. Unicode encodes them in contiguous runs from 0 to 9.
+func ConvertDigit(digit rune) rune {
 	runStart := digit
 	for unicode.IsDigit(runStart - 1) {
 		runStart--
 	}
-	return (digit - runStart) % 10
+	return '0' + (digit-runStart)%10
 }
