@@ -5,12 +5,13 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/color"
+	"image/draw"
 	"image/jpeg"
 	"io"
+	"time"
 
+	"github.com/bep/imagemeta"
 	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp"
 	"golang.org/x/sync/semaphore"
 
 	"thikana/server/internal/apperror"
@@ -18,49 +19,116 @@ import (
 
 const (
 	maxLongEdgePixels = 1600
-	cardWidthPixels   = 900
-	cardHeightPixels  = 600
-	maxPixelCount     = 16_000_000
-	jpegQuality       = 80
+	fullQuality       = 82
+	// The card copy has 2.5 pixels a point on the widest card, which hides the lower quality.
+	cardWidthPixels  = 900
+	cardHeightPixels = 600
+	cardQuality      = 65
+
+	// conversionTimeout covers the wait for memory and the decoding. It is below the app's 15 s.
+	conversionTimeout = 12 * time.Second
+	// conversionBudgetBytes bounds the memory of all the conversions in progress.
+	conversionBudgetBytes = 128 << 20
+	// The resized, rotated and cropped copies take about this much, whatever the size of a larger source.
+	workingBytesPerPixel = 12
+	maxWorkingPixelCount = 4_000_000
 )
 
 var (
-	errUnsupportedFormat = apperror.New(apperror.KindUnsupportedMedia, "unsupported_photo_format", "Choose a JPEG, PNG or WebP photo")
-	errTooManyPixels     = apperror.New(apperror.KindTooLarge, "photo_too_many_pixels", "This photo's resolution is too high. Choose a smaller copy")
-	errDamaged           = apperror.New(apperror.KindInvalid, "damaged_photo", "This photo is damaged. Choose another one")
+	errBusy = apperror.New(apperror.KindUnavailable, "photo_timeout", "This photo is taking too long to process. Please try again")
 
-	decodedPixels = semaphore.NewWeighted(maxPixelCount)
+	conversionBudget = semaphore.NewWeighted(conversionBudgetBytes)
 )
 
 // convertImage returns the upright JPEG copies of file, with no metadata.
 func convertImage(ctx context.Context, file *io.SectionReader) (map[Variant][]byte, error) {
-	config, format, err := image.DecodeConfig(io.NewSectionReader(file, 0, file.Size()))
-	if err != nil || (format != "jpeg" && format != "png" && format != "webp") {
-		return nil, errUnsupportedFormat
-	}
-	pixelCount := int64(config.Width) * int64(config.Height)
-	if pixelCount > maxPixelCount {
-		return nil, errTooManyPixels
-	}
-	if err := decodedPixels.Acquire(ctx, pixelCount); err != nil {
+	header, err := readHeader(file)
+	if err != nil {
 		return nil, err
 	}
-	defer decodedPixels.Release(pixelCount)
+	ctx, cancel := context.WithTimeout(ctx, conversionTimeout)
+	defer cancel()
+	reservedBytes := min(header.decodeBytes+workingBytesPerPixel*min(header.pixelCount, maxWorkingPixelCount), conversionBudgetBytes)
+	if err := conversionBudget.Acquire(ctx, reservedBytes); err != nil {
+		return nil, errBusy
+	}
+	defer conversionBudget.Release(reservedBytes)
 
-	decoded, err := imaging.Decode(file, imaging.AutoOrientation(true))
+	full, err := decodeUpright(ctx, file, header.format)
+	if err != nil {
+		return nil, err
+	}
+	fullContent, err := encodeJPEG(full, fullQuality)
+	if err != nil {
+		return nil, err
+	}
+	cardContent, err := encodeJPEG(buildCard(full), cardQuality)
+	if err != nil {
+		return nil, err
+	}
+	return map[Variant][]byte{VariantFull: fullContent, VariantCard: cardContent}, nil
+}
+
+// decodeUpright returns an opaque image whose long edge is at most maxLongEdgePixels.
+func decodeUpright(ctx context.Context, file *io.SectionReader, format imagemeta.ImageFormat) (image.Image, error) {
+	decoded, _, err := image.Decode(contextReader{ctx: ctx, reader: reopenSection(file)})
+	if ctx.Err() != nil {
+		return nil, errBusy
+	}
 	if err != nil {
 		return nil, errDamaged
 	}
-	full := imaging.Fit(decoded, maxLongEdgePixels, maxLongEdgePixels, imaging.CatmullRom)
-	full = imaging.OverlayCenter(imaging.New(full.Rect.Dx(), full.Rect.Dy(), color.White), full, 1)
-
-	copies := map[Variant][]byte{}
-	for variant, resized := range map[Variant]image.Image{VariantFull: full, VariantCard: imaging.Fit(full, cardWidthPixels, cardHeightPixels, imaging.CatmullRom)} {
-		var encoded bytes.Buffer
-		if err := jpeg.Encode(&encoded, resized, &jpeg.Options{Quality: jpegQuality}); err != nil {
-			return nil, fmt.Errorf("encode photo: %w", err)
-		}
-		copies[variant] = encoded.Bytes()
+	if format == imagemeta.WebP {
+		expandVideoRange(decoded)
 	}
-	return copies, nil
+	if size := decoded.Bounds().Size(); max(size.X, size.Y) > maxLongEdgePixels {
+		decoded = imaging.Fit(decoded, maxLongEdgePixels, maxLongEdgePixels, imaging.CatmullRom)
+	}
+	if transform, isNeeded := uprightTransforms[readOrientation(file, format)]; isNeeded {
+		decoded = transform(decoded)
+	}
+	return flattenOnWhite(decoded), nil
+}
+
+// buildCard crops the centre of full to the card's aspect ratio. It never enlarges.
+func buildCard(full image.Image) image.Image {
+	size := full.Bounds().Size()
+	width := min(cardWidthPixels, size.X, size.Y*cardWidthPixels/cardHeightPixels)
+	height := max(width*cardHeightPixels/cardWidthPixels, 1)
+	return flattenOnWhite(imaging.Fill(full, width, height, imaging.Center, imaging.CatmullRom))
+}
+
+// flattenOnWhite returns an opaque image of a type that image/jpeg has a fast path for.
+func flattenOnWhite(source image.Image) image.Image {
+	if _, isYCbCr := source.(*image.YCbCr); isYCbCr {
+		return source
+	}
+	if straight, isNRGBA := source.(*image.NRGBA); isNRGBA && straight.Opaque() {
+		return (*image.RGBA)(straight)
+	}
+	flattened := image.NewRGBA(source.Bounds())
+	draw.Draw(flattened, flattened.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(flattened, flattened.Rect, source, flattened.Rect.Min, draw.Over)
+	return flattened
+}
+
+func encodeJPEG(source image.Image, quality int) ([]byte, error) {
+	var encoded bytes.Buffer
+	if err := jpeg.Encode(&encoded, source, &jpeg.Options{Quality: quality}); err != nil {
+		return nil, fmt.Errorf("encode photo: %w", err)
+	}
+	return encoded.Bytes(), nil
+}
+
+// contextReader stops a decoder when ctx ends. A progressive JPEG can hold any number of scans.
+type contextReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (c contextReader) Read(buffer []byte) (int, error) {
+	if err := c.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return c.reader.Read(buffer)
 }
