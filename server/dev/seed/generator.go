@@ -16,10 +16,10 @@ const metersPerDegree = 111_000
 
 var (
 	// Rent and area are relative to a 2 BHK flat. Index 0 is a 1 RK.
-	rentFactorByBedrooms = []float64{0.38, 0.62, 1, 1.5, 2.2, 2.9}
-	areaByBedrooms       = []float64{320, 620, 1100, 1550, 2400, 3200}
-	rentFactorBySharing  = map[int]float64{1: 0.48, 2: 0.3, 3: 0.23, 4: 0.19}
-	rentFactorByType     = map[api.PropertyType]float64{"flat": 1, "house": 0.88, "villa": 1.5, "pg": 1, "shared_room": 0.95}
+	rentFactorByBedrooms   = []float64{0.38, 0.62, 1, 1.5, 2.2, 2.9}
+	areaByBedrooms         = []float64{320, 620, 1100, 1550, 2400, 3200}
+	rentFactorBySharing    = map[int]float64{1: 0.48, 2: 0.3, 3: 0.23, 4: 0.19}
+	rentFactorByType       = map[api.PropertyType]float64{"flat": 1, "house": 0.88, "villa": 1.5, "pg": 1, "shared_room": 0.95}
 	rentFactorByFurnishing = map[api.Furnishing]float64{"unfurnished": 0.88, "semi": 1, "full": 1.18}
 )
 

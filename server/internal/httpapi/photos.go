@@ -1,9 +1,11 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"io/fs"
 	"net/http"
+	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -79,6 +81,9 @@ func (h *handler) uploadPhoto(w http.ResponseWriter, r *http.Request) error {
 func translateUploadError(err error) error {
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return photo.ErrFileTooLarge
+	}
+	if errors.Is(err, os.ErrDeadlineExceeded) || errors.Is(err, context.DeadlineExceeded) {
+		return errSlowBody
 	}
 	// A failure of the temporary file is the server's.
 	if _, ok := errors.AsType[*fs.PathError](err); ok {
