@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"golang.org/x/sync/errgroup"
 
 	"thikana/server/api"
@@ -23,21 +24,29 @@ const (
 	maxBackoffExponent = 9
 )
 
+// planEachRun avoids a prepared statement. The table can grow a thousandfold in a second, and a plan
+// cached while it was small would scan all of it until the next ANALYZE.
+const planEachRun = pgx.QueryExecModeCacheDescribe
+
 // delivery is an outbox row and the outcome of its attempt.
 type delivery struct {
 	api.Notification
-	UserID      uuid.UUID
-	IsPermitted bool
-	sendError   error
+	UserID        uuid.UUID
+	NextAttemptAt time.Time
+	IsPermitted   bool
+	sendError     error
 }
 
 // DeliverNotifications sends every due notification. A gateway failure is logged and retried in a later run.
 func (s *Service) DeliverNotifications(ctx context.Context) error {
+	// Each batch starts after the previous one, so it skips the index entries of delivered rows.
+	var previous delivery
 	for {
 		deliveries, err := database.QueryAll[delivery](ctx, s.pool, `
-			SELECT id, user_id, title, body, target, created_at, `+isPermittedSQL+` AS is_permitted
-			FROM notifications WHERE next_attempt_at <= $1
-			ORDER BY next_attempt_at, id LIMIT $2`, s.clock.Now(), deliveryBatchSize)
+			SELECT id, user_id, title, body, target, created_at, next_attempt_at, `+isPermittedSQL+` AS is_permitted
+			FROM notifications WHERE next_attempt_at <= $1 AND (next_attempt_at, id) > ($2, $3)
+			ORDER BY next_attempt_at, id LIMIT $4`,
+			planEachRun, s.clock.Now(), previous.NextAttemptAt, previous.ID, deliveryBatchSize)
 		if err != nil {
 			return fmt.Errorf("read notification outbox: %w", err)
 		}
@@ -48,6 +57,7 @@ func (s *Service) DeliverNotifications(ctx context.Context) error {
 		if err := s.recordAttempts(ctx, deliveries); err != nil {
 			return err
 		}
+		previous = deliveries[len(deliveries)-1]
 	}
 }
 
@@ -94,7 +104,7 @@ func (s *Service) recordAttempts(ctx context.Context, deliveries []delivery) err
 			next_attempt_at = CASE WHEN id = ANY($2) THEN $3::timestamptz + $4::interval * 2 ^ least(failure_count, $5) END,
 			failure_count = failure_count + CASE WHEN id = ANY($2) THEN 1 ELSE 0 END
 		WHERE id = ANY(ARRAY(SELECT id FROM notifications WHERE id = ANY($1) ORDER BY id FOR UPDATE))`,
-		attemptedIDs, failedIDs, s.clock.Now(), firstRetryDelay, maxBackoffExponent)
+		planEachRun, attemptedIDs, failedIDs, s.clock.Now(), firstRetryDelay, maxBackoffExponent)
 	if err != nil {
 		return fmt.Errorf("record delivery attempts: %w", err)
 	}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"thikana/server/api"
 	"thikana/server/internal/database"
@@ -12,6 +13,7 @@ import (
 
 const (
 	channelName = "socket_events"
+	publishSQL  = `SELECT pg_notify($1, $2::json::text)`
 	// revocationType is handled by the hub, and never sent to a client.
 	revocationType api.SocketEventType = "revocation"
 )
@@ -33,9 +35,9 @@ func PublishConversationChange(ctx context.Context, querier database.Querier, co
 	return publishEnvelope(ctx, querier, envelope{Type: api.SocketEventTypeConversation, ID: conversationID, UserIDs: userIDs})
 }
 
-// PublishNotification sends, on commit, a notification to the sockets of userID.
-func PublishNotification(ctx context.Context, querier database.Querier, notificationID, userID uuid.UUID) error {
-	return publishEnvelope(ctx, querier, envelope{Type: api.SocketEventTypeNotification, ID: notificationID, UserIDs: []uuid.UUID{userID}})
+// QueueNotification adds to batch the statement that sends a notification to the sockets of userID.
+func QueueNotification(batch *pgx.Batch, notificationID, userID uuid.UUID) {
+	batch.Queue(publishSQL, channelName, envelope{Type: api.SocketEventTypeNotification, ID: notificationID, UserIDs: []uuid.UUID{userID}})
 }
 
 // PublishRevocation closes, on commit, each socket of userID whose session row is gone.
@@ -44,7 +46,7 @@ func PublishRevocation(ctx context.Context, querier database.Querier, userID uui
 }
 
 func publishEnvelope(ctx context.Context, querier database.Querier, payload envelope) error {
-	if _, err := querier.Exec(ctx, `SELECT pg_notify($1, $2::json::text)`, channelName, payload); err != nil {
+	if _, err := querier.Exec(ctx, publishSQL, channelName, payload); err != nil {
 		return fmt.Errorf("publish %s event: %w", payload.Type, err)
 	}
 	return nil
