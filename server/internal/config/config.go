@@ -2,7 +2,10 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"reflect"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -44,6 +47,9 @@ type HTTP struct {
 // Load parses and validates environment.
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		return Config{}, fmt.Errorf("%s is malformed: %w", findVariableName(reflect.TypeFor[Config](), parseError.Name), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}
@@ -61,4 +67,20 @@ func Load(environment map[string]string) (Config, error) {
 		}
 	}
 	return config, nil
+}
+
+// findVariableName returns the variable behind a field of section, since env's parse errors name only the field.
+func findVariableName(section reflect.Type, fieldName string) string {
+	for field := range section.Fields() {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		if field.Type.Kind() == reflect.Struct {
+			name = findVariableName(field.Type, fieldName)
+		} else if field.Name != fieldName {
+			continue
+		}
+		if name != "" {
+			return name
+		}
+	}
+	return ""
 }
