@@ -47,7 +47,7 @@ func newRenderer(library *streets.Library, places []geocode.Place) (*renderer, e
 	if err != nil {
 		return nil, err
 	}
-	return &renderer{streets: library, baseMap: baseMap, names: names, version: computeVersion(library, places)}, nil
+	return &renderer{streets: library, baseMap: addLocalityAreas(baseMap, places), names: names, version: computeVersion(library, places)}, nil
 }
 
 func computeVersion(library *streets.Library, places []geocode.Place) string {
@@ -63,19 +63,14 @@ func computeVersion(library *streets.Library, places []geocode.Place) string {
 
 // renderTile returns tile as a JPEG.
 func (r *renderer) renderTile(tile maptile.Tile) ([]byte, error) {
-	// A tile shows at half its pixel size, so it takes the archive's detail from one zoom lower.
-	source, err := r.streets.FindSource(label.FindBlock(tile))
+	source, features, err := r.loadStreets(tile)
 	if err != nil {
 		return nil, err
 	}
 	canvas := paint.NewCanvas(tile)
-	var features feature.Set
 	if source == nil {
 		canvas.DrawBaseMap(r.baseMap)
 	} else {
-		if features, err = r.streets.LoadFeatures(source); err != nil {
-			return nil, err
-		}
 		canvas.DrawStreets(features)
 	}
 	if tile.Z >= gridMinZoom && (source == nil || !source.IsDetailed) {
@@ -88,6 +83,17 @@ func (r *renderer) renderTile(tile maptile.Tile) ([]byte, error) {
 	}
 	label.Draw(canvas.Image, tile, labels)
 	return EncodeJPEG(canvas.Image)
+}
+
+// loadStreets returns a nil source where no archive covers tile.
+func (r *renderer) loadStreets(tile maptile.Tile) (*streets.Source, feature.Set, error) {
+	// A tile shows at half its pixel size, so it takes the archive's detail from one zoom lower.
+	source, err := r.streets.FindSource(label.FindBlock(tile))
+	if err != nil || source == nil {
+		return nil, nil, err
+	}
+	features, err := r.streets.LoadFeatures(source)
+	return source, features, err
 }
 
 func (r *renderer) placeLabels(tile maptile.Tile, features feature.Set) ([]label.Label, error) {

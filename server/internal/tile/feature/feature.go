@@ -8,15 +8,17 @@ type Class string
 
 // Classes of polygons.
 const (
-	Land        Class = "land"
-	ForeignLand Class = "foreign_land"
-	UrbanArea   Class = "urban_area"
-	Campus      Class = "campus"
-	Hospital    Class = "hospital"
-	Scrub       Class = "scrub"
-	Park        Class = "park"
-	Water       Class = "water"
-	Building    Class = "building"
+	Land         Class = "land"
+	ForeignLand  Class = "foreign_land"
+	UrbanArea    Class = "urban_area"
+	LocalityLand Class = "locality_land"
+	LocalityArea Class = "locality_area"
+	Campus       Class = "campus"
+	Hospital     Class = "hospital"
+	Scrub        Class = "scrub"
+	Park         Class = "park"
+	Water        Class = "water"
+	Building     Class = "building"
 )
 
 // Classes of lines.

@@ -18,13 +18,29 @@ const (
 	metropolisPopulation = 3_000_000
 	cityPopulation       = 400_000
 	anyZoom              = maptile.Zoom(30)
+	// countryMaxZoom is the last zoom that shows most of the country on a phone.
+	countryMaxZoom = 5
+	// centralMeridian is 78° E in world coordinates.
+	centralMeridian = (78 + 180) / 360.0
+	// minSuburbProminence separates towns and main post offices from villages.
+	minSuburbProminence = 15
 )
+
+// A place's priority is its prominence, 0 to 100, plus one of these. A city's is its population.
+const (
+	landmarkPriority = 200
+	townPriority     = 400
+	curatedPriority  = 600
+)
+
+// regionPriority ranks a sea, a country or a state as a city of this population.
+const regionPriority = 2_000_000
 
 // cityZooms gives the first zoom that names a city, by population.
 var cityZooms = []struct {
 	minPopulation int
 	minZoom       maptile.Zoom
-}{{8_000_000, 3}, {metropolisPopulation, 4}, {1_000_000, 5}, {cityPopulation, 6}, {150_000, 7}, {50_000, 8}, {20_000, 9}, {0, 10}}
+}{{4_500_000, 3}, {1_400_000, 4}, {700_000, 5}, {300_000, 6}, {120_000, 7}, {50_000, 8}, {20_000, 9}, {10_000, 10}, {1, 11}}
 
 // bundledName is a name from the gazetteer or the base map.
 type bundledName struct {
@@ -62,7 +78,7 @@ func NewIndex(places []geocode.Place, baseMap feature.Set) (*Index, error) {
 		for _, point := range baseMap[region.class] {
 			err := index.add(bundledName{
 				name: point.Name, position: point.Paths[0][0], style: region.style,
-				priority: metropolisPopulation - 1, minZoom: maptile.Zoom(point.MinZoom), maxZoom: region.maxZoom,
+				priority: regionPriority, minZoom: maptile.Zoom(point.MinZoom), maxZoom: region.maxZoom,
 			})
 			if err != nil {
 				return nil, err
@@ -101,29 +117,29 @@ func describePlace(place geocode.Place) bundledName {
 		name: place.Name, position: feature.ProjectToWorld(orb.Point{place.Lng, place.Lat}),
 		priority: int32(place.Prominence), maxZoom: anyZoom,
 	}
-	// Cities rank by population, above curated localities, then landmarks, then post offices.
-	const tierSize = 101
 	switch {
-	case place.Kind == api.PlaceKindCity:
-		name.priority = int32(3*tierSize + place.Population)
-		name.style, name.minZoom, name.maxStreetZoom = &townStyle, findCityZoom(place.Population), 12
-		if place.Population >= cityPopulation {
-			name.style, name.maxZoom = &cityStyle, 12
-		}
-		if place.Population >= metropolisPopulation {
-			name.style, name.maxZoom = &metropolisStyle, 11
-		}
+	case place.Kind == api.PlaceKindCity && place.Population >= metropolisPopulation:
+		name.priority = int32(place.Population)
+		name.style, name.minZoom, name.maxZoom, name.maxStreetZoom = &metropolisStyle, findCityZoom(place.Population), 11, 11
+	case place.Kind == api.PlaceKindCity && place.Population >= cityPopulation:
+		name.priority = int32(place.Population)
+		name.style, name.minZoom, name.maxZoom, name.maxStreetZoom = &cityStyle, findCityZoom(place.Population), 12, 12
+	case place.Kind == api.PlaceKindCity && place.Population > 0:
+		name.priority += townPriority
+		name.style, name.minZoom, name.maxStreetZoom = &townStyle, findCityZoom(place.Population), 11
 	case place.Kind == api.PlaceKindLandmark:
-		name.priority += tierSize
+		name.priority += landmarkPriority
 		name.style, name.minZoom, name.maxStreetZoom = &landmarkStyle, 13, 0
 		if strings.HasSuffix(place.Name, " Station") {
 			name.style = &stationStyle
 		}
 	case place.IsCurated:
-		name.priority += 2 * tierSize
+		name.priority += curatedPriority
 		name.style, name.minZoom, name.maxStreetZoom = &suburbStyle, 11, 14
-	default:
+	case place.Prominence >= minSuburbProminence:
 		name.style, name.minZoom = &villageStyle, 12
+	default:
+		name.style, name.minZoom = &villageStyle, 13
 	}
 	return name
 }
@@ -143,6 +159,14 @@ func (n *bundledName) selectStyle(zoom maptile.Zoom) style {
 		return cityAreaStyle
 	case zoom >= cityAreaMinZoom && n.style == &cityStyle:
 		return townAreaStyle
+	case zoom <= countryMaxZoom:
+		// Text points away from the middle of the country, which leaves room for every metro.
+		outward := *n.style
+		outward.side = rightSide
+		if n.position[0] < centralMeridian {
+			outward.side = leftSide
+		}
+		return outward
 	}
 	return *n.style
 }

@@ -23,8 +23,9 @@ const (
 	// maxTextWidth, in pixels, drops names that are too long to be useful.
 	maxTextWidth = 260
 	// repeatDistance is the least distance in pixels between two labels with the same name.
-	repeatDistance = 360
-	iconGap        = 4
+	repeatDistance   = 360
+	minNameKeyLength = 4
+	iconGap          = 4
 )
 
 // Label is a name at its final position.
@@ -63,7 +64,14 @@ func listPointOptions(name string, style style, anchor orb.Point) []Label {
 		return []Label{placeAt(0, 0, 0.5), placeAt(0, -block.Height, 0.5), placeAt(0, block.Height, 0.5)}
 	}
 	x, y := iconRadii[style.icon]+iconGap+block.Width/2, iconRadii[style.icon]+block.Height/2
-	return []Label{placeAt(0, y, 0.5), placeAt(0, -y, 0.5), placeAt(x, 0, 0), placeAt(-x, 0, 1)}
+	below, above, right, left := placeAt(0, y, 0.5), placeAt(0, -y, 0.5), placeAt(x, 0, 0), placeAt(-x, 0, 1)
+	switch style.side {
+	case leftSide:
+		return []Label{left, below, above, right}
+	case rightSide:
+		return []Label{right, above, below, left}
+	}
+	return []Label{below, above, right, left}
 }
 
 // conflictsWith reports whether the label is too near other, which has the higher priority.
@@ -81,15 +89,19 @@ func (l Label) conflictsWith(other Label) bool {
 	})
 }
 
-// buildNameKey returns the digits and the consonants of name, without h or repeats, so that
-// transliterations such as Bellandur and Bellanduru have the same key.
+// buildNameKey returns the initial, digits and consonants of name, without h or repeats, so that transliterations
+// such as Bellandur and Bellanduru have the same key. A short name, which that would make ambiguous, is its own key.
 func buildNameKey(name string) string {
+	name = strings.ToLower(name)
 	var key []rune
-	for index, character := range strings.ToLower(name) {
+	for index, character := range name {
 		isConsonant := unicode.IsLetter(character) && !strings.ContainsRune("aeiouh", character)
 		if index == 0 || unicode.IsDigit(character) || isConsonant && character != key[len(key)-1] {
 			key = append(key, character)
 		}
+	}
+	if len(key) < minNameKeyLength {
+		return name
 	}
 	return string(key)
 }

@@ -93,36 +93,41 @@ func (p *streetPlacer) placeRoads(roads []feature.Feature, style style) {
 		typeset.Path
 	}
 	var paths []namedPath
+	partsByName := map[string]orb.MultiLineString{}
 	for _, road := range roads {
 		for _, part := range clip.LineString(p.block, feature.ProjectToPixels(road.Paths[0], orb.Point{}, p.zoom)) {
 			paths = append(paths, namedPath{road.Name, typeset.NewPath(part)})
+			partsByName[road.Name] = append(partsByName[road.Name], part)
 		}
 	}
 	slices.SortStableFunc(paths, func(a, b namedPath) int { return cmp.Compare(b.Length, a.Length) })
 	for _, path := range paths {
-		p.placeRoad(path.name, path.Path, style)
+		p.placeRoad(path.name, path.Path, p.findAllowedArea(partsByName[path.name].Bound()), style)
 	}
 }
 
+// findAllowedArea returns where the labels of a road that covers extent can be centred. The next block may label
+// the same road, so each keeps half of repeatDistance from any edge that the road reaches.
+func (p *streetPlacer) findAllowedArea(extent orb.Bound) orb.Bound {
+	allowed := p.block
+	for axis := range extent.Min {
+		if extent.Min[axis] < p.block.Min[axis]+roadStep {
+			allowed.Min[axis] += repeatDistance / 2
+		}
+		if extent.Max[axis] > p.block.Max[axis]-roadStep {
+			allowed.Max[axis] -= repeatDistance / 2
+		}
+	}
+	return allowed
+}
+
 // placeRoad tries positions from the middle of path outwards.
-func (p *streetPlacer) placeRoad(name string, path typeset.Path, style style) {
+func (p *streetPlacer) placeRoad(name string, path typeset.Path, allowed orb.Bound, style style) {
 	line, isShaped := typeset.ShapeLine(name, style.text)
 	if !isShaped {
 		return
 	}
-	// The next block may label the same road, so each keeps half of repeatDistance from the edge that it crosses.
-	allowed := p.block
-	for _, end := range []orb.Point{path.FindPoint(0), path.FindPoint(path.Length)} {
-		for axis := range end {
-			if end[axis] < p.block.Min[axis]+1 {
-				allowed.Min[axis] = p.block.Min[axis] + repeatDistance/2
-			}
-			if end[axis] > p.block.Max[axis]-1 {
-				allowed.Max[axis] = p.block.Max[axis] - repeatDistance/2
-			}
-		}
-	}
-	for offset := 0.0; offset <= (path.Length-line.Width)/2; offset += roadStep {
+	for offset := 0.0; offset <= (path.Length-line.ComputeSpan())/2; offset += roadStep {
 		for _, distance := range []float64{path.Length/2 + offset, path.Length/2 - offset} {
 			anchor := path.FindPoint(distance)
 			isRepeat := func(other Label) bool {

@@ -16,8 +16,11 @@ import (
 const (
 	// roundStrokeMinWidth is the width in pixels below which round caps and joins cost time and cannot be seen.
 	roundStrokeMinWidth = 5
-	gridSpacing         = 32
-	gridDotRadius       = 1.6
+	smoothingMinZoom    = 8
+	// maxCornerRadius is about 2 km, in world coordinates.
+	maxCornerRadius = 5e-5
+	gridSpacing     = 32
+	gridDotRadius   = 1.6
 )
 
 var pixelBound = orb.Bound{Max: orb.Point{feature.TileSize, feature.TileSize}}
@@ -44,10 +47,12 @@ func NewCanvas(tile maptile.Tile) *Canvas {
 func DescribeStyle() string { return fmt.Sprint(streetLayers, baseLayers, gridColor) }
 
 // DrawStreets draws features from an archive.
-func (c *Canvas) DrawStreets(features feature.Set) { c.drawLayers(streetLayers, features) }
+func (c *Canvas) DrawStreets(features feature.Set) { c.drawLayers(streetLayers, features, false) }
 
-// DrawBaseMap draws features from the bundled map.
-func (c *Canvas) DrawBaseMap(features feature.Set) { c.drawLayers(baseLayers, features) }
+// DrawBaseMap draws features from the bundled map. Its points are kilometres apart, so it is smoothed when magnified.
+func (c *Canvas) DrawBaseMap(features feature.Set) {
+	c.drawLayers(baseLayers, features, c.zoom >= smoothingMinZoom)
+}
 
 // DrawGrid draws the dots that mark a tile as schematic, and show movement where nothing else is drawn.
 func (c *Canvas) DrawGrid() {
@@ -60,24 +65,31 @@ func (c *Canvas) DrawGrid() {
 	c.context.Fill()
 }
 
-func (c *Canvas) drawLayers(layers []layer, features feature.Set) {
-	zoom := float64(c.zoom)
+func (c *Canvas) drawLayers(layers []layer, features feature.Set, isSmoothed bool) {
+	zoom, worldSize := float64(c.zoom), feature.ComputeWorldSize(c.zoom)
 	for _, layer := range layers {
 		if !layer.isVisible(zoom) {
 			continue
 		}
 		c.context.SetHexColor(layer.color)
-		margin, drawPaths := 1.0, c.fillRings
+		margin, tracePath, drawPaths := 1.0, c.traceRing, c.context.Fill
 		if layer.widths != nil {
 			width := layer.computeWidth(zoom)
 			c.setStroke(width)
-			margin, drawPaths = width+1, c.strokeLines
+			margin, tracePath, drawPaths = width+1, c.traceLine, c.context.Stroke
 		}
-		visibleBound := c.bound.Pad(margin / feature.ComputeWorldSize(c.zoom))
+		visibleBound, clipBound := c.bound.Pad(margin/worldSize), pixelBound.Pad(margin)
 		for _, shape := range features[layer.class] {
-			if shape.MinZoom <= zoom && shape.Bound.Intersects(visibleBound) {
-				drawPaths(shape.Paths, pixelBound.Pad(margin))
+			if shape.MinZoom > zoom || !shape.Bound.Intersects(visibleBound) {
+				continue
 			}
+			for _, path := range shape.Paths {
+				if isSmoothed {
+					path = roundCorners(path, maxCornerRadius, visibleBound)
+				}
+				tracePath(feature.ProjectToPixels(path, c.bound.Min, c.zoom), clipBound)
+			}
+			drawPaths()
 		}
 	}
 }
@@ -93,24 +105,18 @@ func (c *Canvas) setStroke(width float64) {
 	}
 }
 
-func (c *Canvas) fillRings(rings []orb.LineString, clipBound orb.Bound) {
-	for _, ring := range rings {
-		c.tracePath(clip.Ring(clipBound, orb.Ring(feature.ProjectToPixels(ring, c.bound.Min, c.zoom))))
-		c.context.ClosePath()
-	}
-	c.context.Fill()
+func (c *Canvas) traceRing(ring orb.LineString, clipBound orb.Bound) {
+	c.tracePoints(clip.Ring(clipBound, orb.Ring(ring)))
+	c.context.ClosePath()
 }
 
-func (c *Canvas) strokeLines(lines []orb.LineString, clipBound orb.Bound) {
-	for _, line := range lines {
-		for _, part := range clip.LineString(clipBound, feature.ProjectToPixels(line, c.bound.Min, c.zoom)) {
-			c.tracePath(part)
-		}
+func (c *Canvas) traceLine(line orb.LineString, clipBound orb.Bound) {
+	for _, part := range clip.LineString(clipBound, line) {
+		c.tracePoints(part)
 	}
-	c.context.Stroke()
 }
 
-func (c *Canvas) tracePath(points []orb.Point) {
+func (c *Canvas) tracePoints(points []orb.Point) {
 	c.context.NewSubPath()
 	for _, point := range points {
 		c.context.LineTo(point[0], point[1])

@@ -18,12 +18,19 @@ const (
 	hospitalColor    = "#F5EBEC"
 	buildingColor    = "#E4E8EF"
 	streetColor      = "#FFFFFF"
-	streetEdgeColor  = "#D5DCE7"
+	streetEdgeColor  = "#D0D8E5"
 	trunkColor       = "#FDE9B0"
 	trunkEdgeColor   = "#EFCF7F"
 	railwayColor     = "#B9C3D3"
-	metroColor       = "#9DA9DC"
-	gridColor        = "#D3DAE6"
+	metroColor       = "#AEB8E4"
+
+	gridColor           = "#D3DAE6"
+	localityColor       = "#FAFBFE"
+	localityEdgeColor   = "#DDE4EF"
+	distantRailwayColor = "#D3DAE6"
+	distantTrunkColor   = "#F6DE9E"
+	stateBorderColor    = "#C9D2E0"
+	nationalBorderColor = "#93A2BA"
 )
 
 // layer draws one class: as a stroke when it has widths, otherwise as a fill.
@@ -42,7 +49,7 @@ type widthStop struct{ zoom, width float64 }
 
 var (
 	riverWidths    = []widthStop{{4, 1}, {8, 2}, {12, 3}, {18, 24}}
-	streetWidths   = []widthStop{{13, 1.2}, {14, 2.2}, {15, 4.5}, {16, 9}, {18, 28}}
+	streetWidths   = []widthStop{{13, 1.3}, {14, 2.4}, {15, 4.5}, {16, 9}, {18, 28}}
 	tertiaryWidths = []widthStop{{11, 1.2}, {13, 3}, {15, 8}, {16, 13}, {18, 34}}
 	mainWidths     = []widthStop{{10, 1.6}, {13, 4.5}, {15, 11}, {16, 16}, {18, 40}}
 	linkWidths     = []widthStop{{12, 1.5}, {15, 6}, {18, 26}}
@@ -85,15 +92,20 @@ var baseLayers = []layer{
 	{class: feature.Land, color: countryColor, maxZoom: 9},
 	{class: feature.ForeignLand, color: landColor, minZoom: 10},
 	{class: feature.Land, color: landColor, minZoom: 10},
-	{class: feature.UrbanArea, color: urbanColor, minZoom: 6, maxZoom: 12},
-	{class: feature.River, color: waterColor, maxZoom: 11, widths: riverWidths},
+	{class: feature.UrbanArea, color: urbanColor, minZoom: 6, maxZoom: 11},
+	{class: feature.UrbanArea, color: landColor, minZoom: 12},
 	{class: feature.Water, color: waterColor},
-	{class: feature.Railway, color: "#D3DAE6", maxZoom: 11, widths: railWidths},
+	{class: feature.LocalityLand, color: urbanColor, minZoom: 10, maxZoom: 11},
+	{class: feature.LocalityLand, color: landColor, minZoom: 12},
+	{class: feature.LocalityArea, color: localityColor, minZoom: 12},
+	{class: feature.LocalityArea, color: localityEdgeColor, minZoom: 12, widths: []widthStop{{12, 1.5}, {16, 3}}},
+	{class: feature.River, color: waterColor, minZoom: 4, maxZoom: 11, widths: riverWidths},
+	{class: feature.Railway, color: distantRailwayColor, maxZoom: 11, widths: railWidths},
 	{class: feature.TrunkRoad, color: trunkEdgeColor, minZoom: 9, maxZoom: 11, widths: trunkWidths, edgeWidth: 2},
 	{class: feature.TrunkRoad, color: trunkColor, minZoom: 9, maxZoom: 11, widths: trunkWidths},
-	{class: feature.TrunkRoad, color: "#F6DE9E", minZoom: 6, maxZoom: 8, widths: trunkWidths},
-	{class: feature.StateBorder, color: "#C9D2E0", maxZoom: 9, widths: []widthStop{{4, 1}, {9, 2.2}}},
-	{class: feature.NationalBorder, color: "#93A2BA", maxZoom: 11, widths: []widthStop{{2, 1}, {4, 1.8}, {9, 3}}},
+	{class: feature.TrunkRoad, color: distantTrunkColor, minZoom: 6, maxZoom: 8, widths: trunkWidths},
+	{class: feature.StateBorder, color: stateBorderColor, maxZoom: 9, widths: []widthStop{{4, 1}, {9, 2.2}}},
+	{class: feature.NationalBorder, color: nationalBorderColor, maxZoom: 11, widths: []widthStop{{2, 1}, {4, 1.8}, {9, 3}}},
 }
 
 func (l layer) isVisible(zoom float64) bool {

@@ -151,7 +151,7 @@ func (l *Library) verifyArchive(file *os.File) (*pmtiles.Archive, error) {
 		return nil, err
 	}
 	if !hasKnownFeatures {
-		return nil, errors.New("unsupported schema: no tile has the earth layer of the Protomaps basemap")
+		return nil, errors.New("unsupported schema: no tile has the earth layer of the Protomaps basemap, version 4")
 	}
 	return reader, nil
 }

@@ -2,6 +2,7 @@ package streets
 
 import (
 	"fmt"
+	"regexp"
 	"strings"
 
 	"github.com/paulmach/orb"
@@ -20,6 +21,9 @@ const (
 	polygonDimension
 )
 
+// drainCodePattern matches survey codes such as K100, which OpenStreetMap gives as the names of drains.
+var drainCodePattern = regexp.MustCompile(`^[A-Z]{1,2}\d{3}`)
+
 // selector matches features of the Protomaps basemap schema.
 type selector struct {
 	layer     string
@@ -29,7 +33,7 @@ type selector struct {
 // classesByKind maps "kind/kind_detail" or "kind" to a class, with "*" for any other kind.
 // The boundaries layer is absent on purpose: it draws de facto borders, not the ones that India publishes.
 var classesByKind = map[selector]map[string]feature.Class{
-	{"earth", polygonDimension}:     {"*": feature.Land},
+	{"earth", polygonDimension}:     {"earth": feature.Land},
 	{"buildings", polygonDimension}: {"building": feature.Building},
 	{"water", polygonDimension}:     {"*": feature.Water},
 	{"water", lineDimension}:        {"river": feature.River, "*": feature.Stream},
@@ -69,13 +73,19 @@ var classesByKind = map[selector]map[string]feature.Class{
 }
 
 // decodeTile returns the features of a vector tile that have a class.
-func decodeTile(data []byte, tile maptile.Tile) (feature.Set, error) {
+func decodeTile(data []byte, tile maptile.Tile) (features feature.Set, err error) {
+	// mvt.Unmarshal panics on some malformed tiles, such as one with a feature that has no geometry.
+	defer func() {
+		if cause := recover(); cause != nil {
+			features, err = nil, fmt.Errorf("decode tile %d/%d/%d: %v", tile.Z, tile.X, tile.Y, cause)
+		}
+	}()
 	layers, err := mvt.Unmarshal(data)
 	if err != nil {
 		return nil, fmt.Errorf("decode tile %d/%d/%d: %w", tile.Z, tile.X, tile.Y, err)
 	}
 	bound := feature.ComputeWorldBound(tile)
-	features := feature.Set{}
+	features = feature.Set{}
 	for _, layer := range layers {
 		scale := (bound.Max[0] - bound.Min[0]) / float64(layer.Extent)
 		projectToWorld := func(point orb.Point) orb.Point {
@@ -110,5 +120,8 @@ func getName(properties geojson.Properties) string {
 		name, _ = properties["name"].(string)
 	}
 	name, _, _ = strings.Cut(name, ";")
+	if drainCodePattern.MatchString(name) {
+		return ""
+	}
 	return strings.TrimSpace(name)
 }

@@ -2,7 +2,6 @@ package typeset
 
 import (
 	"image"
-	"image/color"
 	"image/draw"
 	"math"
 
@@ -14,10 +13,9 @@ import (
 
 const (
 	// inkRadius is how far a glyph reaches from its centre, in ems.
-	inkRadius  = 0.6
-	haloRadius = 2
-	// inkMargin is the halo plus a pixel of antialiasing.
-	inkMargin = haloRadius + 1
+	inkRadius = 0.6
+	// inkMargin is the widest halo plus a pixel of antialiasing.
+	inkMargin = 4
 )
 
 // ComputeBound returns the union of the text's boxes.
@@ -34,8 +32,8 @@ func (t Text) ComputeBound() orb.Bound {
 func (t Text) Draw(destination *image.RGBA, origin image.Point) {
 	mask := t.rasterize()
 	area := mask.Rect.Sub(origin)
-	if t.style.HaloColor != (color.RGBA{}) {
-		draw.DrawMask(destination, area, image.NewUniform(t.style.HaloColor), image.Point{}, dilateMask(mask), mask.Rect.Min, draw.Over)
+	if t.style.HaloRadius > 0 {
+		draw.DrawMask(destination, area, image.NewUniform(t.style.HaloColor), image.Point{}, dilateMask(mask, t.style.HaloRadius), mask.Rect.Min, draw.Over)
 	}
 	draw.DrawMask(destination, area, image.NewUniform(t.style.Color), image.Point{}, mask, mask.Rect.Min, draw.Over)
 }
@@ -72,12 +70,12 @@ func (t Text) rasterize() *image.Alpha {
 	return mask
 }
 
-// dilateMask returns mask grown by haloRadius in every direction.
-func dilateMask(mask *image.Alpha) *image.Alpha {
+// dilateMask returns mask grown by radius in every direction.
+func dilateMask(mask *image.Alpha, radius int) *image.Alpha {
 	var offsets []int
-	for y := -haloRadius; y <= haloRadius; y++ {
-		for x := -haloRadius; x <= haloRadius; x++ {
-			if math.Hypot(float64(x), float64(y)) < haloRadius+0.5 {
+	for y := -radius; y <= radius; y++ {
+		for x := -radius; x <= radius; x++ {
+			if math.Hypot(float64(x), float64(y)) < float64(radius)+0.5 {
 				offsets = append(offsets, y*mask.Stride+x)
 			}
 		}

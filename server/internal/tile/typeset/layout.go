@@ -21,8 +21,9 @@ type Style struct {
 	Tracking    float64
 	IsUppercase bool
 	Color       color.RGBA
-	// HaloColor is zero for no halo.
-	HaloColor color.RGBA
+	HaloColor   color.RGBA
+	// HaloRadius is from 0 to 3 pixels.
+	HaloRadius int
 }
 
 // Text is a string laid out in pixels.

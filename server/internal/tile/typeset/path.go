@@ -14,6 +14,9 @@ var (
 	minTotalTurnCosine = math.Cos(35 * math.Pi / 180)
 )
 
+// minChordRatio is the least ratio of a chord to the path that it spans. Glyphs crowd together below it.
+const minChordRatio = 0.97
+
 // Path is a line in pixels that text can follow.
 type Path struct {
 	points orb.LineString
@@ -43,6 +46,9 @@ func (p Path) FindPoint(distance float64) orb.Point {
 	return orb.Point{from[0] + (to[0]-from[0])*progress, from[1] + (to[1]-from[1])*progress}
 }
 
+// ComputeSpan returns the length of path that PlaceOnPath needs.
+func (l Line) ComputeSpan() float64 { return l.Width + 2*l.style.Size }
+
 // PlaceOnPath centres the line at distance along path, reading left to right.
 // It returns false when the path bends too sharply there.
 func (l Line) PlaceOnPath(path Path, distance float64) (Text, bool) {
@@ -60,7 +66,7 @@ func (l Line) PlaceOnPath(path Path, distance float64) (Text, bool) {
 		glyphDistance := distance + sign*(placed.center[0]-l.Width/2)
 		from, to := path.FindPoint(glyphDistance-sign*l.style.Size), path.FindPoint(glyphDistance+sign*l.style.Size)
 		chordLength := planar.Distance(from, to)
-		if chordLength < l.style.Size {
+		if chordLength < minChordRatio*2*l.style.Size {
 			return Text{}, false
 		}
 		placed.center = orb.Point{(from[0] + to[0]) / 2, (from[1] + to[1]) / 2}
