@@ -135,6 +135,17 @@ func TestCompareResolvesATypedName(t *testing.T) {
 	assert.Equal(t, "koramangala-bengaluru", rows[0].ID)
 }
 
+func TestCompareResolvesALandmarkToItsLocality(t *testing.T) {
+	server := startServer(t)
+	gazetteer := server.Services.Gazetteer
+	places := gazetteer.ListPlaces()
+	landmark := places[slices.IndexFunc(places, func(place geocode.Place) bool { return place.Kind == api.PlaceKindLandmark })]
+
+	rows := server.newAnonymousClient().compareLocalities(landmark.ID, twoBedroomFlats)
+
+	assert.Equal(t, gazetteer.FindLocalities(landmark.GetPoint())[0].ID, rows[0].ID)
+}
+
 func TestCompareOfUnknownPlaceIsNotFound(t *testing.T) {
 	body := startServer(t).newAnonymousClient().get("/compare?locality=zzqqxxzz&type=flat").requireError(http.StatusNotFound)
 

@@ -1,17 +1,31 @@
 -- +goose Up
--- The map query reads one of these two without visiting the table, so each holds every column that
--- a filter tests. They are keys because a scan can test only keys inside the index.
+-- The map query reads one of the next three without visiting the table, so each holds every column
+-- that a filter tests. They are keys because a scan can test only keys inside the index.
+
+-- For searches with many matches: the scan stops at the 201st.
 CREATE INDEX listings_recency ON listings (
-    published_at, id, facing, type, rent, bedrooms, furnishing, parking, lat, lng,
-    available_from, is_room_kitchen, bachelors_allowed, pets_allowed, meals_included,
-    occupant_gender, sharing_count, area_square_feet, bathroom_count
+    published_at, id, lat, lng, type, rent, furnishing, parking, available_from, bedrooms, facing,
+    is_room_kitchen, bachelors_allowed, pets_allowed, meals_included, occupant_gender, sharing_count,
+    area_square_feet, bathroom_count
 ) WHERE status = 'active';
 
+-- For small areas.
 CREATE INDEX listings_location ON listings (
-    lat, lng, facing, type, rent, bedrooms, furnishing, parking,
-    available_from, is_room_kitchen, bachelors_allowed, pets_allowed, meals_included,
-    occupant_gender, sharing_count, area_square_feet, bathroom_count, published_at, id
+    lat, lng, type, rent, furnishing, parking, available_from, bedrooms, facing,
+    is_room_kitchen, bachelors_allowed, pets_allowed, meals_included, occupant_gender, sharing_count,
+    area_square_feet, bathroom_count, published_at, id
 ) WHERE status = 'active';
+
+-- For searches with few matches that name a type or a bedroom count.
+CREATE INDEX listings_type_location ON listings (
+    type, bedrooms, lat, lng, facing, rent, furnishing, parking, available_from,
+    is_room_kitchen, bachelors_allowed, pets_allowed, meals_included, occupant_gender, sharing_count,
+    area_square_feet, bathroom_count, published_at, id
+) WHERE status = 'active';
+
+-- These columns depend on each other, and the predicate tests some of them twice. Estimating each
+-- test alone undercounts the matches, and the planner then sorts thousands of them.
+CREATE STATISTICS listings_filter_combinations (mcv) ON type, bedrooms, furnishing, occupant_gender FROM listings;
 
 CREATE INDEX listings_locality_rents ON listings (
     locality_id, type, bedrooms, sharing_count, is_room_kitchen, rent, id

@@ -61,7 +61,7 @@ func (s *Service) CompareLocalities(ctx context.Context, params api.CompareLocal
 		row := &rows[index]
 		locality, _ := s.gazetteer.GetPlace(row.ID)
 		row.Name, row.City, row.Lat, row.Lng = locality.Name, locality.City, locality.Lat, locality.Lng
-		row.DistanceMeters = int(math.Round(geocode.MeasureDistance(getPoint(current), getPoint(locality))))
+		row.DistanceMeters = int(math.Round(geocode.MeasureDistance(current.GetPoint(), locality.GetPoint())))
 	}
 	return api.LocalityComparison{Localities: rows}, nil
 }
@@ -79,13 +79,9 @@ func (s *Service) resolveLocality(idOrName string) (geocode.Place, error) {
 	if place.Kind != api.PlaceKindLandmark {
 		return place, nil
 	}
-	localities := s.gazetteer.FindLocalities(getPoint(place))
+	localities := s.gazetteer.FindLocalities(place.GetPoint())
 	if len(localities) == 0 {
 		return geocode.Place{}, errPlaceNotFound
 	}
 	return localities[0], nil
-}
-
-func getPoint(place geocode.Place) geocode.Point {
-	return geocode.Point{Lat: place.Lat, Lng: place.Lng}
 }

@@ -9,17 +9,14 @@ import (
 
 const maxCountedMatches = 1000
 
-// buildNewestMatchesQuery selects columns, which both map indexes must hold, from the newest matches.
-// The planner reads listings_location for a small area and listings_recency for a large one.
-// The min(lat) test stops an empty area from scanning all of listings_recency.
+// buildNewestMatchesQuery selects columns, which every map index must hold, from the newest matches.
+// The planner picks the index by the number of matches that it expects. It overestimates an empty
+// area in line with large cities, so the min(lat) test stops that from scanning all of listings_recency.
 func buildNewestMatchesQuery(columns string, limit int) string {
 	return fmt.Sprintf(`
 		SELECT %s FROM listings
-		WHERE %s AND (
-			SELECT min(lat) FROM listings
-			WHERE status = 'active' AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
-		) IS NOT NULL
-		ORDER BY published_at DESC, id DESC LIMIT %d`, columns, Predicate, limit)
+		WHERE %s AND (SELECT min(lat) FROM listings WHERE status = 'active' AND %s) IS NOT NULL
+		ORDER BY published_at DESC, id DESC LIMIT %d`, columns, Predicate, areaPredicate, limit)
 }
 
 var countQuery = `SELECT count(*) FROM (` + buildNewestMatchesQuery("id", maxCountedMatches+1) + `) AS newest`

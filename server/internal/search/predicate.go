@@ -4,17 +4,23 @@ import "strings"
 
 // Predicate is the only definition of a match, for the map and for alerts. It tests a row named
 // `listings` against the named arguments of a Criteria.
+const Predicate = areaPredicate + ` AND ` + FilterPredicate
+
+const areaPredicate = `listings.lat BETWEEN @south AND @north AND listings.lng BETWEEN @west AND @east`
+
+// FilterPredicate is Predicate without the area.
 //
-// A custom plan folds away each absent filter, and what remains is a list of index conditions.
-// `= ANY` cannot be one in an ordered scan, so a redundant BETWEEN over the sorted array precedes it.
-const Predicate = `listings.status = 'active'
-	AND listings.lat BETWEEN @south AND @north
-	AND listings.lng BETWEEN @west AND @east
+// A custom plan folds away each absent filter, which leaves a list of index conditions. Two kinds
+// of test are redundant and only narrow a scan: BETWEEN over a sorted array, because `= ANY` cannot
+// be an index condition in an ordered scan, and `bedrooms IS NULL` for shared homes, which lets
+// listings_type_location seek to the latitude.
+const FilterPredicate = `listings.status = 'active'
 	AND (@min_rent::integer IS NULL OR listings.rent >= @min_rent)
 	AND (@max_rent::integer IS NULL OR listings.rent <= @max_rent)
 	AND (@types::property_type[] IS NULL
 		OR listings.type BETWEEN (@types)[1] AND (@types)[cardinality(@types)]
 		AND listings.type = ANY (@types))
+	AND (@types IS NULL OR @includes_whole_homes OR listings.bedrooms IS NULL)
 	AND (@furnishings::furnishing[] IS NULL
 		OR listings.furnishing BETWEEN (@furnishings)[1] AND (@furnishings)[cardinality(@furnishings)]
 		AND listings.furnishing = ANY (@furnishings))
