@@ -115,13 +115,18 @@ func (s *Service) attachListings(ctx context.Context, rows []favouriteRow) ([]ap
 		return nil, err
 	}
 
-	favourites := make([]api.Favourite, len(rows))
-	for index, row := range rows {
-		favourites[index] = api.Favourite{Listing: summaries[row.ListingID], CreatedAt: row.CreatedAt}
-		if details, isActive := activeListings[row.ListingID]; isActive {
-			favourites[index].IsAvailable = true
-			favourites[index].Details = &details
+	favourites := make([]api.Favourite, 0, len(rows))
+	for _, row := range rows {
+		// A purge can delete a listing between the queries.
+		summary, isFound := summaries[row.ListingID]
+		if !isFound {
+			continue
 		}
+		favourite := api.Favourite{Listing: summary, CreatedAt: row.CreatedAt}
+		if details, isActive := activeListings[row.ListingID]; isActive {
+			favourite.IsAvailable, favourite.Details = true, &details
+		}
+		favourites = append(favourites, favourite)
 	}
 	return favourites, nil
 }

@@ -20,7 +20,7 @@ var ErrNotFound = apperror.New(apperror.KindNotFound, "listing_not_found", "This
 
 var (
 	errRemoved       = apperror.New(apperror.KindConflict, "listing_removed", "This listing has been deleted")
-	errOwnerDisabled = apperror.New(apperror.KindUnauthenticated, "unauthenticated", "Please sign in again")
+	errOwnerDisabled = apperror.New(apperror.KindUnauthenticated, "unauthenticated", "Please sign in to continue")
 )
 
 // Service holds the package's rules and their SQL.
