@@ -7,12 +7,15 @@ import (
 	"maps"
 	"mime/multipart"
 	"net/http"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"thikana/server/api"
 )
+
+const dayLength = 24 * time.Hour
 
 // The default listing's position, in HSR Layout, Bengaluru.
 const (
@@ -70,4 +73,36 @@ func (c *testClient) publishListing(overrides object) api.Listing {
 
 func buildListingPath(listing api.Listing) string {
 	return "/listings/" + listing.ID.String()
+}
+
+// applyAction posts publish, pause, resume or renew, and returns the listing.
+func (c *testClient) applyAction(listing api.Listing, action string) api.Listing {
+	c.t.Helper()
+	return decodeBody[api.Listing](c.post(buildListingPath(listing)+"/"+action, nil))
+}
+
+func (c *testClient) reloadListing(listing api.Listing) api.Listing {
+	c.t.Helper()
+	return decodeBody[api.Listing](c.get(buildListingPath(listing)))
+}
+
+// createListingWithStatus returns a valid listing that has reached status. Expiry moves the clock by 31 days.
+func (s *testServer) createListingWithStatus(owner *testClient, status api.ListingStatus) api.Listing {
+	s.t.Helper()
+	listing := owner.saveDraft(owner.buildListingInput(nil))
+	if status != api.ListingStatusDraft {
+		owner.applyAction(listing, "publish")
+	}
+	switch status {
+	case api.ListingStatusPaused:
+		owner.applyAction(listing, "pause")
+	case api.ListingStatusExpired:
+		s.Clock.Advance(31 * dayLength)
+		s.runJob("expire-listings")
+	case api.ListingStatusRemoved:
+		owner.delete(buildListingPath(listing)).requireStatus(http.StatusNoContent)
+	}
+	listing = owner.reloadListing(listing)
+	require.Equal(s.t, status, listing.Status)
+	return listing
 }

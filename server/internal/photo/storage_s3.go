@@ -59,19 +59,23 @@ func (s s3Storage) Write(ctx context.Context, key string, content []byte) error 
 	return err
 }
 
+// Open reads the whole object in one request. A stored copy is a few hundred kilobytes.
 func (s s3Storage) Open(ctx context.Context, key string) (io.ReadSeekCloser, error) {
+	ctx, cancel := context.WithTimeout(ctx, s3Timeout)
+	defer cancel()
 	object, err := s.client.GetObject(ctx, s.bucket, key, minio.GetObjectOptions{})
 	if err != nil {
 		return nil, err
 	}
-	// GetObject is lazy: Stat makes the first request.
-	if _, err := object.Stat(); err != nil {
-		if minio.ToErrorResponse(err).Code == minio.NoSuchKey {
-			err = fs.ErrNotExist
-		}
-		return nil, errors.Join(err, object.Close())
+	defer object.Close()
+	content, err := io.ReadAll(object)
+	if minio.ToErrorResponse(err).Code == minio.NoSuchKey {
+		return nil, fs.ErrNotExist
 	}
-	return object, nil
+	if err != nil {
+		return nil, err
+	}
+	return bufferedObject{bytes.NewReader(content)}, nil
 }
 
 func (s s3Storage) Delete(ctx context.Context, key string) error {
@@ -79,3 +83,7 @@ func (s s3Storage) Delete(ctx context.Context, key string) error {
 	defer cancel()
 	return s.client.RemoveObject(ctx, s.bucket, key, minio.RemoveObjectOptions{})
 }
+
+type bufferedObject struct{ *bytes.Reader }
+
+func (bufferedObject) Close() error { return nil }

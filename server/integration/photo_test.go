@@ -1,0 +1,186 @@
+package integration
+
+import (
+	"bytes"
+	"image/jpeg"
+	"net/http"
+	"path/filepath"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+
+	"thikana/server/api"
+	"thikana/server/internal/listing"
+	"thikana/server/internal/photo"
+)
+
+// photoGracePeriod is a day longer than an unused photo is kept.
+const photoGracePeriod = 31 * dayLength
+
+func (s *testServer) listPhotoFiles() []string {
+	s.t.Helper()
+	paths, err := filepath.Glob(filepath.Join(s.Config.DataDirectory, "photos", "*", "*"))
+	require.NoError(s.t, err)
+	return paths
+}
+
+func (s *testServer) runPhotoCleanupAfter(delay time.Duration) {
+	s.t.Helper()
+	s.Clock.Advance(delay)
+	s.runJob("delete-unreferenced-photos")
+}
+
+func TestPhotoIsServedWithoutTokenAsImmutableJPEG(t *testing.T) {
+	server := startServer(t)
+	uploaded := server.signIn("Owner").uploadPhoto()
+
+	for _, path := range []string{uploaded.URL, uploaded.URL + "/card"} {
+		actual := server.newAnonymousClient().get(path).requireStatus(http.StatusOK)
+
+		require.Equal(t, "image/jpeg", actual.header.Get("Content-Type"))
+		require.Contains(t, actual.header.Get("Cache-Control"), "immutable")
+		_, err := jpeg.Decode(bytes.NewReader(actual.body))
+		require.NoError(t, err)
+	}
+}
+
+func TestUnknownPhotoIsNotFound(t *testing.T) {
+	client := startServer(t).newAnonymousClient()
+
+	client.get("/photos/" + uuid.NewString()).requireError(http.StatusNotFound)
+	client.get("/photos/not-an-id/card").requireError(http.StatusNotFound)
+}
+
+func TestUploadNeedsSignIn(t *testing.T) {
+	startServer(t).newAnonymousClient().uploadFile([]byte("content")).requireError(http.StatusUnauthorized)
+}
+
+func TestUploadLimitIsExactly10MB(t *testing.T) {
+	owner := startServer(t).signIn("Owner")
+	content := make([]byte, photo.MaxFileBytes+1)
+	copy(content, owner.get(owner.uploadPhoto().URL).body)
+
+	owner.uploadFile(content[:photo.MaxFileBytes]).requireStatus(http.StatusCreated)
+	require.Equal(t, "A photo can be at most 10 MB", owner.uploadFile(content).requireError(http.StatusRequestEntityTooLarge).Message)
+}
+
+func TestUploadOfOtherFormatNamesAcceptedOnes(t *testing.T) {
+	server := startServer(t)
+
+	actual := server.signIn("Owner").uploadFile([]byte("%PDF-1.7 rental agreement")).requireError(http.StatusUnsupportedMediaType)
+
+	require.Equal(t, "Choose a JPEG, PNG or WebP photo", actual.Message)
+	require.Empty(t, server.listPhotoFiles())
+}
+
+func TestUploadWithoutMultipartBodyNamesTheField(t *testing.T) {
+	actual := startServer(t).signIn("Owner").post("/photos", object{}).requireError(http.StatusBadRequest)
+
+	require.Contains(t, actual.FieldErrors, "photo")
+}
+
+func TestCleanupKeepsUnusedPhotoDuringGracePeriod(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	uploaded := owner.uploadPhoto()
+
+	server.runPhotoCleanupAfter(7 * dayLength)
+
+	owner.get(uploaded.URL).requireStatus(http.StatusOK)
+}
+
+func TestCleanupDeletesUnusedPhotoAfterGracePeriod(t *testing.T) {
+	server := startServer(t)
+	server.signIn("Owner").uploadPhoto()
+	require.Len(t, server.listPhotoFiles(), 2)
+
+	server.runPhotoCleanupAfter(photoGracePeriod)
+
+	require.Empty(t, server.listPhotoFiles())
+	requireEmptyTable(server, "photos")
+}
+
+func TestCleanupKeepsPhotoThatDuplicateUses(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	original := owner.publishListing(nil)
+	duplicate := owner.saveDraft(object{"photoIds": original.PhotoIds})
+	owner.delete(buildListingPath(original)).requireStatus(http.StatusNoContent)
+
+	server.runPhotoCleanupAfter(photoGracePeriod)
+
+	owner.get(duplicate.Photos[0]).requireStatus(http.StatusOK)
+}
+
+func TestGracePeriodRestartsWhenListingIsDeleted(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	original := server.createListingWithStatus(owner, api.ListingStatusExpired)
+	owner.delete(buildListingPath(original)).requireStatus(http.StatusNoContent)
+
+	server.runPhotoCleanupAfter(dayLength)
+
+	owner.get(owner.saveDraft(object{"photoIds": original.PhotoIds}).Photos[0]).requireStatus(http.StatusOK)
+}
+
+func TestCleanupKeepsPhotoThatSaveIsAttaching(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	uploaded := owner.uploadPhoto()
+	server.Clock.Advance(photoGracePeriod)
+	tx, err := server.Services.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer tx.Rollback(t.Context())
+	require.NoError(t, photo.ReplaceReferences(t.Context(), tx, server.Clock.Now(), owner.user.ID, nil, []uuid.UUID{uploaded.ID}))
+
+	server.runPhotoCleanupAfter(0)
+
+	require.NoError(t, tx.Commit(t.Context()))
+	owner.get(uploaded.URL).requireStatus(http.StatusOK)
+}
+
+func TestDeletionRequestStopsServingPhotos(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	published, unattached := owner.publishListing(nil), owner.uploadPhoto()
+
+	owner.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
+
+	for _, path := range []string{published.Photos[0], *published.CoverPhotoURL, unattached.URL} {
+		server.newAnonymousClient().get(path).requireStatus(http.StatusNotFound)
+	}
+}
+
+func TestOperatorRemovalStopsServingOnlyUnsharedPhotos(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	shared, unshared := owner.uploadPhoto(), owner.uploadPhoto()
+	reported := owner.publishListing(object{"photoIds": []uuid.UUID{shared.ID, unshared.ID}})
+	owner.publishListing(object{"photoIds": []uuid.UUID{shared.ID}})
+
+	require.NoError(t, pgx.BeginFunc(t.Context(), server.Services.Pool, func(tx pgx.Tx) error {
+		return listing.RemoveListing(t.Context(), tx, server.Clock.Now(), reported.ID)
+	}))
+
+	owner.get(unshared.URL).requireStatus(http.StatusNotFound)
+	owner.get(shared.URL).requireStatus(http.StatusOK)
+}
+
+func TestPurgeLeavesNoListingDataOrPhotoFiles(t *testing.T) {
+	server := startServer(t)
+	owner, renter := server.signIn("Owner"), server.signIn("Renter")
+	published := owner.publishListing(nil)
+	renter.recordEvent(published, "view", nil)
+	renter.addFavourite(published)
+
+	purgeClients(server, owner)
+	server.runPhotoCleanupAfter(0)
+
+	for _, table := range []string{"listings", "listing_activations", "photos", "contact_events", "listing_daily_counters", "favourites"} {
+		requireEmptyTable(server, table)
+	}
+	require.Empty(t, server.listPhotoFiles())
+}
