@@ -108,9 +108,6 @@ func (s *seeder) createMarketOwners(ctx context.Context) (map[api.PropertyType][
 
 func (s *seeder) planMetro(city metro, ownersByType map[api.PropertyType][]marketOwner) []plannedListing {
 	submarkets := city.listSubmarkets(s.services.Gazetteer)
-	if len(submarkets) == 0 {
-		return nil
-	}
 	listings := make([]plannedListing, city.listingCount)
 	previousInputs := map[string]api.ListingInput{}
 	for index := range listings {

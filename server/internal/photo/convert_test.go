@@ -122,7 +122,7 @@ func TestConvertFlattensTransparencyOnWhite(t *testing.T) {
 
 func TestConvertKeepsColorsOfLossyWebP(t *testing.T) {
 	// A white 16 × 16 image.
-	content := []byte("WEBPBYTES")
+	content := []byte("RIFF\x26\x00\x00\x00WEBPVP\x38\x20\x1a\x00\x00\x00\x30\x01\x00\x9d\x01\x2a\x10\x00\x10\x00\x00\xc0\x12\x25\xa4\x00\x03\x70\x00\xfe\xfe\xdd\x78\x00\x00\x00")
 
 	requireColor(t, color.White, convertAndDecode(t, content, VariantFull), 8, 8)
 }
