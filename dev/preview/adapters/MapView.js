@@ -1,0 +1,3 @@
+const MapView = () => null;
+
+export default MapView;

@@ -1,0 +1,7 @@
+const TOKEN_KEY = 'preview/token';
+
+export default {
+  readToken: async () => localStorage.getItem(TOKEN_KEY),
+  writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+};

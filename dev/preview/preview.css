@@ -1,0 +1,14 @@
+body {
+  background: #dde4ef;
+}
+
+#root {
+  margin: 0 auto;
+  max-width: 430px;
+}
+
+/* The app draws its own focus border, as a phone has no focus ring. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,3 @@
+export default function useNotificationPermission() {
+  return { isDenied: false, requestPermission: async () => true };
+}

@@ -1,0 +1,37 @@
+import createServices from '../services';
+import { openDrafts } from './drafts';
+import { startLiveUpdates } from './liveUpdates';
+import { openWriteQueue } from './writeQueue';
+import writeTypes from './writes';
+
+/**
+ * Everything that belongs to one user, or to the signed-out user when `userId` is null. Its services, query keys and
+ * stores are bound to that user, so a late response or a queued write can never reach another account.
+ */
+export async function openAccount(environment, { userId, token, setUser, onUnauthenticated }) {
+  const { apiUrl, network, queryClient } = environment;
+  const buildQueryKey = (...parts) => ['account', userId, ...parts];
+  const account = {
+    ...environment,
+    userId,
+    token,
+    setUser,
+    onUnauthenticated,
+    buildQueryKey,
+    services: createServices({ apiUrl, token, onUnauthenticated, onUnreachable: network.reportUnreachable }),
+    refreshQueries: (...parts) => queryClient.invalidateQueries({ queryKey: buildQueryKey(...parts) }),
+  };
+  account.writeQueue = await openWriteQueue(account, writeTypes);
+  account.drafts = await openDrafts(account);
+  return account;
+}
+
+/** Starts the account's background work, and returns the function that stops it and drops its cached queries. */
+export function startAccount(account) {
+  const stopFunctions = [account.writeQueue.start()];
+  if (account.userId) stopFunctions.push(account.drafts.start(), startLiveUpdates(account));
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    account.queryClient.removeQueries({ queryKey: account.buildQueryKey() });
+  };
+}

@@ -1,0 +1,3 @@
+export async function openDrafts() {
+  return { start: () => () => {}, deleteFiles: async () => {} };
+}

@@ -1,0 +1,8 @@
+export default {
+  updateUser: {
+    failureMessage: "Couldn't update your profile",
+    async send(account, update) {
+      account.setUser(await account.services.accounts.updateUser(update));
+    },
+  },
+};

@@ -1,0 +1,3 @@
+const CompareScreen = () => null;
+
+export default CompareScreen;

@@ -1,0 +1,3 @@
+const ListingEditorScreen = () => null;
+
+export default ListingEditorScreen;

@@ -1,0 +1,3 @@
+const ListingPublishedScreen = () => null;
+
+export default ListingPublishedScreen;

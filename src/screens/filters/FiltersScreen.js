@@ -1,0 +1,3 @@
+const FiltersScreen = () => null;
+
+export default FiltersScreen;

@@ -1,0 +1,3 @@
+const ThreadScreen = () => null;
+
+export default ThreadScreen;

@@ -1,0 +1,3 @@
+const LeadsScreen = () => null;
+
+export default LeadsScreen;

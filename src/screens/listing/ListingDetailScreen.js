@@ -1,0 +1,3 @@
+const ListingDetailScreen = () => null;
+
+export default ListingDetailScreen;

@@ -1,0 +1,3 @@
+const PlaceSearchScreen = () => null;
+
+export default PlaceSearchScreen;

@@ -1,0 +1,3 @@
+const ListingStatsScreen = () => null;
+
+export default ListingStatsScreen;

@@ -1,0 +1,3 @@
+const MyListingsScreen = () => null;
+
+export default MyListingsScreen;

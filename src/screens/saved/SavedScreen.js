@@ -1,0 +1,3 @@
+const SavedScreen = () => null;
+
+export default SavedScreen;

@@ -1,0 +1,5 @@
+export const FakeMapView = () => null;
+
+export function createFakeLocation() {
+  return {};
+}

@@ -1,0 +1,7 @@
+export function createFakePhotoFiles() {
+  return {};
+}
+
+export function createFakePhotoPicker() {
+  return {};
+}
