@@ -98,7 +98,7 @@ func (g *generator) generateInput(market submarket, propertyType api.PropertyTyp
 }
 
 func (g *generator) fillHomeFields(input *api.ListingInput, twoBedroomRent float64, city metro) {
-	size := chooseItem(g, 0, 1, 1, 1, 2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 4)
+	size := chooseItem(g, 0, 1, 1, 1, 2, 2, 2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 4)
 	if *input.Type == api.PropertyTypeVilla {
 		size = chooseItem(g, 3, 4, 4, 5)
 	}

@@ -30,7 +30,7 @@ type metro struct {
 
 var metros = []metro{
 	{
-		center: geocode.Point{Lat: 12.9719, Lng: 77.6200}, listingCount: 850, centralRent: 38_000, depositMonths: []int{3, 4, 5, 5, 6, 10}, spreadMeters: 480,
+		center: geocode.Point{Lat: 12.9719, Lng: 77.6200}, listingCount: 900, centralRent: 38_000, depositMonths: []int{3, 4, 5, 5, 6, 10}, spreadMeters: 480,
 		focusRents: map[string]float64{
 			"HSR Layout": 31_000, "Koramangala": 38_000, "Bellandur": 34_000, "Indiranagar": 42_000, "Whitefield": 28_000,
 			"BTM Layout": 24_000, "Bommanahalli": 19_000, "Marathahalli": 26_000, "Jayanagar": 30_000, "Domlur": 33_000,
@@ -42,7 +42,7 @@ var metros = []metro{
 	},
 	{
 		center: geocode.Point{Lat: 28.5700, Lng: 77.2000}, listingCount: 130, centralRent: 44_000, depositMonths: []int{1, 2, 2}, spreadMeters: 400,
-		focusRents: map[string]float64{"Saket": 36_000, "Lajpat Nagar": 37_000, "Dwarka": 26_000, "Malviya Nagar": 32_000, "Indirapuram": 20_000},
+		focusRents: map[string]float64{"Saket": 36_000, "Lajpat Nagar": 37_000, "Dwarka": 26_000, "Malviya Nagar": 32_000, "DLF Phase 3": 38_000, "Indirapuram": 20_000},
 	},
 	{
 		center: geocode.Point{Lat: 17.4350, Lng: 78.4000}, listingCount: 100, centralRent: 31_000, depositMonths: []int{2, 2, 3}, spreadMeters: 400,
@@ -104,7 +104,7 @@ func (m metro) computeSampleRate(locality geocode.Place, localities []geocode.Pl
 	}
 	switch {
 	case isFocus(locality):
-		return 40
+		return 60
 	case slices.ContainsFunc(localities, isNearbyFocus):
 		return float64(locality.Prominence) / 5
 	default:

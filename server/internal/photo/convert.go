@@ -28,7 +28,7 @@ const (
 	// conversionTimeout covers the wait for memory and the decoding. It is below the app's 15 s.
 	conversionTimeout = 12 * time.Second
 	// conversionBudgetBytes bounds the memory of all the conversions in progress.
-	conversionBudgetBytes = 128 << 20
+	conversionBudgetBytes = 96 << 20
 	// The resized, rotated and cropped copies take about this much, whatever the size of a larger source.
 	workingBytesPerPixel = 12
 	maxWorkingPixelCount = 4_000_000

@@ -19,7 +19,7 @@ const (
 	maxPixelCount = 25_000_000
 	maxEdgePixels = 16_384
 	// maxDecodeBytes refuses a file within maxPixelCount whose encoding needs too much memory.
-	maxDecodeBytes = 100 << 20
+	maxDecodeBytes = 64 << 20
 )
 
 var (

@@ -7,11 +7,11 @@ import (
 	"github.com/fogleman/gg"
 )
 
-// Scenes are drawn in units. A card crops them, so the subject stays near the centre.
+// Scenes are drawn in units. The pixel size equals a card copy's, so an upload needs no resizing.
 const (
 	canvasWidth   = 600
 	canvasHeight  = 400
-	pixelsPerUnit = 2
+	pixelsPerUnit = 1.5
 )
 
 type canvas struct {
