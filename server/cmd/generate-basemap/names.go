@@ -41,7 +41,7 @@ var regionNames = []regionName{
 	{feature.CountryName, "Mongolia", 3, orb.Point{102, 46.5}},
 	{feature.CountryName, "Oman", 4, orb.Point{56.5, 21}},
 	{feature.CountryName, "Russia", 3, orb.Point{88, 59}},
-	{feature.CountryName, "Thailand", 4, orb.Point{101.5, 15.8}},
+	{feature.CountryName, "Thailand", 5, orb.Point{101.5, 15.8}},
 	{feature.CountryName, "Maldives", 5, orb.Point{73.4, 3.5}},
 	{feature.CountryName, "Myanmar", 4, orb.Point{96.6, 21}},
 	{feature.CountryName, "Nepal", 4, orb.Point{83.8, 28.3}},

@@ -25,7 +25,7 @@ const (
 	drawingRevision = 1
 	jpegQuality     = 85
 	// gridMinZoom is the zoom from which a tile without detailed streets is schematic.
-	gridMinZoom  = 12
+	gridMinZoom  = 13
 	versionBytes = 8
 )
 
@@ -43,11 +43,12 @@ func newRenderer(library *streets.Library, places []geocode.Place) (*renderer, e
 	if err != nil {
 		return nil, err
 	}
-	names, err := label.NewIndex(places, baseMap)
-	if err != nil {
-		return nil, err
-	}
-	return &renderer{streets: library, baseMap: addLocalityAreas(baseMap, places), names: names, version: computeVersion(library, places)}, nil
+	return &renderer{
+		streets: library,
+		baseMap: addLocalityAreas(baseMap, places),
+		names:   label.NewIndex(places, baseMap),
+		version: computeVersion(library, places),
+	}, nil
 }
 
 func computeVersion(library *streets.Library, places []geocode.Place) string {
@@ -73,6 +74,7 @@ func (r *renderer) renderTile(tile maptile.Tile) ([]byte, error) {
 	} else {
 		canvas.DrawStreets(features)
 	}
+	canvas.DrawBorders(r.baseMap)
 	if tile.Z >= gridMinZoom && (source == nil || !source.IsDetailed) {
 		canvas.DrawGrid()
 	}

@@ -83,7 +83,7 @@ func TestBaseMapDrawsNeighboursAndTheSea(t *testing.T) {
 func TestBaseMapKeepsLandAndSeaAtEveryStreetZoom(t *testing.T) {
 	renderer := openRenderer(t, "", nil)
 
-	for zoom := maptile.Zoom(12); zoom <= maxZoom; zoom++ {
+	for zoom := maptile.Zoom(gridMinZoom); zoom <= maxZoom; zoom++ {
 		requireColorNear(t, landColor, renderer, orb.Point{78.4, 17.4}, zoom)
 		requireColorNear(t, waterColor, renderer, orb.Point{72.5, 19}, zoom)
 	}

@@ -1,46 +1,19 @@
 package label
 
 import (
-	"strings"
+	"cmp"
+	"slices"
+	"sort"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
-	"github.com/paulmach/orb/quadtree"
 
-	"thikana/server/api"
 	"thikana/server/internal/geocode"
 	"thikana/server/internal/tile/feature"
 )
 
-const (
-	// cityAreaMinZoom is the zoom from which a city is an area, not a dot.
-	cityAreaMinZoom      = 10
-	metropolisPopulation = 3_000_000
-	cityPopulation       = 400_000
-	anyZoom              = maptile.Zoom(30)
-	// countryMaxZoom is the last zoom that shows most of the country on a phone.
-	countryMaxZoom = 5
-	// centralMeridian is 78° E in world coordinates.
-	centralMeridian = (78 + 180) / 360.0
-	// minSuburbProminence separates towns and main post offices from villages.
-	minSuburbProminence = 15
-)
-
-// A place's priority is its prominence, 0 to 100, plus one of these. A city's is its population.
-const (
-	landmarkPriority = 200
-	townPriority     = 400
-	curatedPriority  = 600
-)
-
-// regionPriority ranks a sea, a country or a state as a city of this population.
-const regionPriority = 2_000_000
-
-// cityZooms gives the first zoom that names a city, by population.
-var cityZooms = []struct {
-	minPopulation int
-	minZoom       maptile.Zoom
-}{{4_500_000, 3}, {1_400_000, 4}, {700_000, 5}, {300_000, 6}, {120_000, 7}, {50_000, 8}, {20_000, 9}, {10_000, 10}, {1, 11}}
+// regionMaxZoom is the last zoom that names seas, countries and states.
+const regionMaxZoom = 7
 
 // bundledName is a name from the gazetteer or the base map.
 type bundledName struct {
@@ -53,120 +26,55 @@ type bundledName struct {
 	minZoom, maxZoom, maxStreetZoom maptile.Zoom
 }
 
-func (n *bundledName) Point() orb.Point { return n.position }
-
 // Index holds the bundled names by position. It is immutable.
 type Index struct {
-	// There is one tree for each minZoom, so that a query at a low zoom visits few names.
-	trees map[maptile.Zoom]*quadtree.Quadtree
-	count int32
+	// names is sorted by minZoom, so that a query at a low zoom visits few of them, and then from west to east.
+	names []bundledName
 }
 
 // NewIndex indexes places and the names in baseMap.
-func NewIndex(places []geocode.Place, baseMap feature.Set) (*Index, error) {
-	index := &Index{trees: map[maptile.Zoom]*quadtree.Quadtree{}}
-	for _, place := range places {
-		if err := index.add(describePlace(place)); err != nil {
-			return nil, err
-		}
+func NewIndex(places []geocode.Place, baseMap feature.Set) *Index {
+	names := slices.Concat(
+		describePlaces(places),
+		describeRegions(baseMap[feature.SeaName], &seaStyle),
+		describeRegions(baseMap[feature.CountryName], &countryStyle),
+		describeRegions(baseMap[feature.StateName], &stateStyle),
+	)
+	for index := range names {
+		names[index].sequence = int32(index)
 	}
-	for _, region := range []struct {
-		class   feature.Class
-		style   *style
-		maxZoom maptile.Zoom
-	}{{feature.SeaName, &seaStyle, 7}, {feature.CountryName, &countryStyle, 7}, {feature.StateName, &stateStyle, 7}} {
-		for _, point := range baseMap[region.class] {
-			err := index.add(bundledName{
-				name: point.Name, position: point.Paths[0][0], style: region.style,
-				priority: regionPriority, minZoom: maptile.Zoom(point.MinZoom), maxZoom: region.maxZoom,
-			})
-			if err != nil {
-				return nil, err
-			}
-		}
-	}
-	return index, nil
+	slices.SortFunc(names, func(a, b bundledName) int {
+		return cmp.Or(cmp.Compare(a.minZoom, b.minZoom), cmp.Compare(a.position[0], b.position[0]))
+	})
+	return &Index{names: names}
 }
 
-func (i *Index) add(name bundledName) error {
-	if i.trees[name.minZoom] == nil {
-		i.trees[name.minZoom] = quadtree.New(orb.Bound{Max: orb.Point{1, 1}})
-	}
-	name.sequence = i.count
-	i.count++
-	return i.trees[name.minZoom].Add(&name)
-}
-
-// findNames returns the names within bound, in world coordinates, that can show at zoom.
-func (i *Index) findNames(bound orb.Bound, zoom maptile.Zoom) []*bundledName {
-	var names []*bundledName
-	for minZoom := range zoom + 1 {
-		if tree := i.trees[minZoom]; tree != nil {
-			for _, match := range tree.InBound(nil, bound) {
-				if name := match.(*bundledName); zoom <= name.maxZoom {
-					names = append(names, name)
-				}
-			}
+func describeRegions(points []feature.Feature, style *style) []bundledName {
+	names := make([]bundledName, len(points))
+	for index, point := range points {
+		names[index] = bundledName{
+			name: point.Name, position: point.Paths[0][0], style: style,
+			priority: regionPriority, minZoom: maptile.Zoom(point.MinZoom), maxZoom: regionMaxZoom,
 		}
 	}
 	return names
 }
 
-func describePlace(place geocode.Place) bundledName {
-	name := bundledName{
-		name: place.Name, position: feature.ProjectToWorld(orb.Point{place.Lng, place.Lat}),
-		priority: int32(place.Prominence), maxZoom: anyZoom,
-	}
-	switch {
-	case place.Kind == api.PlaceKindCity && place.Population >= metropolisPopulation:
-		name.priority = int32(place.Population)
-		name.style, name.minZoom, name.maxZoom, name.maxStreetZoom = &metropolisStyle, findCityZoom(place.Population), 11, 11
-	case place.Kind == api.PlaceKindCity && place.Population >= cityPopulation:
-		name.priority = int32(place.Population)
-		name.style, name.minZoom, name.maxZoom, name.maxStreetZoom = &cityStyle, findCityZoom(place.Population), 12, 12
-	case place.Kind == api.PlaceKindCity && place.Population > 0:
-		name.priority += townPriority
-		name.style, name.minZoom, name.maxStreetZoom = &townStyle, findCityZoom(place.Population), 11
-	case place.Kind == api.PlaceKindLandmark:
-		name.priority += landmarkPriority
-		name.style, name.minZoom, name.maxStreetZoom = &landmarkStyle, 13, 0
-		if strings.HasSuffix(place.Name, " Station") {
-			name.style = &stationStyle
+// findNames returns the names within bound, in world coordinates, that can show at zoom.
+func (i *Index) findNames(bound orb.Bound, zoom maptile.Zoom) []*bundledName {
+	var matches []*bundledName
+	for minZoom := range zoom + 1 {
+		findMeridian := func(x float64) int {
+			return sort.Search(len(i.names), func(index int) bool {
+				return cmp.Or(cmp.Compare(i.names[index].minZoom, minZoom), cmp.Compare(i.names[index].position[0], x)) >= 0
+			})
 		}
-	case place.IsCurated:
-		name.priority += curatedPriority
-		name.style, name.minZoom, name.maxStreetZoom = &suburbStyle, 11, 14
-	case place.Prominence >= minSuburbProminence:
-		name.style, name.minZoom = &villageStyle, 12
-	default:
-		name.style, name.minZoom = &villageStyle, 13
-	}
-	return name
-}
-
-func findCityZoom(population int) maptile.Zoom {
-	for _, threshold := range cityZooms {
-		if population >= threshold.minPopulation {
-			return threshold.minZoom
+		strip := i.names[findMeridian(bound.Min[0]):findMeridian(bound.Max[0])]
+		for index := range strip {
+			if name := &strip[index]; zoom <= name.maxZoom && bound.Contains(name.position) {
+				matches = append(matches, name)
+			}
 		}
 	}
-	return anyZoom
-}
-
-func (n *bundledName) selectStyle(zoom maptile.Zoom) style {
-	switch {
-	case zoom >= cityAreaMinZoom && n.style == &metropolisStyle:
-		return cityAreaStyle
-	case zoom >= cityAreaMinZoom && n.style == &cityStyle:
-		return townAreaStyle
-	case zoom <= countryMaxZoom:
-		// Text points away from the middle of the country, which leaves room for every metro.
-		outward := *n.style
-		outward.side = rightSide
-		if n.position[0] < centralMeridian {
-			outward.side = leftSide
-		}
-		return outward
-	}
-	return *n.style
+	return matches
 }

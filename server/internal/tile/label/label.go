@@ -61,7 +61,7 @@ func listPointOptions(name string, style style, anchor orb.Point) []Label {
 		return newLabel(name, style, block.Place(orb.Point{anchor[0] + x, anchor[1] + y}, alignment), anchor)
 	}
 	if style.icon == noIcon {
-		return []Label{placeAt(0, 0, 0.5), placeAt(0, -block.Height, 0.5), placeAt(0, block.Height, 0.5)}
+		return []Label{placeAt(0, 0, 0.5), placeAt(0, -style.text.Size, 0.5), placeAt(0, style.text.Size, 0.5)}
 	}
 	x, y := iconRadii[style.icon]+iconGap+block.Width/2, iconRadii[style.icon]+block.Height/2
 	below, above, right, left := placeAt(0, y, 0.5), placeAt(0, -y, 0.5), placeAt(x, 0, 0), placeAt(-x, 0, 1)

@@ -50,11 +50,27 @@ func placeStreetLabels(labels []Label, features feature.Set, blockBound orb.Boun
 		}
 		slices.SortStableFunc(points, func(a, b feature.Feature) int { return cmp.Compare(a.MinZoom, b.MinZoom) })
 		for _, point := range points {
-			placer.placePoint(point, rule.style)
+			if !placer.hasEarlierTwin(point, features[rule.class]) {
+				placer.placePoint(point, rule.style)
+			}
 		}
 		placer.placeRoads(roads, rule.style)
 	}
 	return placer.labels
+}
+
+// hasEarlierTwin reports whether a block to the north or the west has point's name nearby. OpenStreetMap often
+// has several points for one place, and an archive tile repeats those that lie just beyond its edges.
+func (p *streetPlacer) hasEarlierTwin(point feature.Feature, others []feature.Feature) bool {
+	worldSize := feature.ComputeWorldSize(p.zoom)
+	return slices.ContainsFunc(others, func(other feature.Feature) bool {
+		if other.Name != point.Name {
+			return false
+		}
+		x, y := other.Bound.Min[0]*worldSize, other.Bound.Min[1]*worldSize
+		isEarlier := y < p.block.Min[1] || y < p.block.Max[1] && x < p.block.Min[0]
+		return isEarlier && planar.Distance(other.Bound.Min, point.Bound.Min)*worldSize < repeatDistance
+	})
 }
 
 func (p *streetPlacer) placePoint(point feature.Feature, style style) {

@@ -18,9 +18,10 @@ const (
 	roundStrokeMinWidth = 5
 	smoothingMinZoom    = 8
 	// maxCornerRadius is about 2 km, in world coordinates.
-	maxCornerRadius = 5e-5
-	gridSpacing     = 32
-	gridDotRadius   = 1.6
+	maxCornerRadius  = 5e-5
+	gridSpacing      = 32
+	gridDotSideCount = 8
+	gridDotRadius    = 1.7
 )
 
 var pixelBound = orb.Bound{Max: orb.Point{feature.TileSize, feature.TileSize}}
@@ -44,7 +45,7 @@ func NewCanvas(tile maptile.Tile) *Canvas {
 }
 
 // DescribeStyle returns text that changes whenever a layer's style does.
-func DescribeStyle() string { return fmt.Sprint(streetLayers, baseLayers, gridColor) }
+func DescribeStyle() string { return fmt.Sprint(streetLayers, baseLayers, borderLayers, gridColor) }
 
 // DrawStreets draws features from an archive.
 func (c *Canvas) DrawStreets(features feature.Set) { c.drawLayers(streetLayers, features, false) }
@@ -54,12 +55,17 @@ func (c *Canvas) DrawBaseMap(features feature.Set) {
 	c.drawLayers(baseLayers, features, c.zoom >= smoothingMinZoom)
 }
 
+// DrawBorders draws the borders of the bundled map.
+func (c *Canvas) DrawBorders(features feature.Set) {
+	c.drawLayers(borderLayers, features, c.zoom >= smoothingMinZoom)
+}
+
 // DrawGrid draws the dots that mark a tile as schematic, and show movement where nothing else is drawn.
 func (c *Canvas) DrawGrid() {
 	c.context.SetHexColor(gridColor)
 	for y := gridSpacing / 2; y < feature.TileSize; y += gridSpacing {
 		for x := gridSpacing / 2; x < feature.TileSize; x += gridSpacing {
-			c.context.DrawCircle(float64(x), float64(y), gridDotRadius)
+			c.context.DrawRegularPolygon(gridDotSideCount, float64(x), float64(y), gridDotRadius, 0)
 		}
 	}
 	c.context.Fill()

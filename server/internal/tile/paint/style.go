@@ -25,6 +25,7 @@ const (
 	metroColor       = "#AEB8E4"
 
 	gridColor           = "#D3DAE6"
+	nearUrbanColor      = "#E8ECF3"
 	localityColor       = "#FAFBFE"
 	localityEdgeColor   = "#DDE4EF"
 	distantRailwayColor = "#D3DAE6"
@@ -92,20 +93,25 @@ var baseLayers = []layer{
 	{class: feature.Land, color: countryColor, maxZoom: 9},
 	{class: feature.ForeignLand, color: landColor, minZoom: 10},
 	{class: feature.Land, color: landColor, minZoom: 10},
-	{class: feature.UrbanArea, color: urbanColor, minZoom: 6, maxZoom: 11},
-	{class: feature.UrbanArea, color: landColor, minZoom: 12},
+	{class: feature.UrbanArea, color: urbanColor, minZoom: 6, maxZoom: 9},
+	{class: feature.UrbanArea, color: nearUrbanColor, minZoom: 10, maxZoom: 12},
+	{class: feature.UrbanArea, color: landColor, minZoom: 13},
 	{class: feature.Water, color: waterColor},
-	{class: feature.LocalityLand, color: urbanColor, minZoom: 10, maxZoom: 11},
-	{class: feature.LocalityLand, color: landColor, minZoom: 12},
-	{class: feature.LocalityArea, color: localityColor, minZoom: 12},
-	{class: feature.LocalityArea, color: localityEdgeColor, minZoom: 12, widths: []widthStop{{12, 1.5}, {16, 3}}},
-	{class: feature.River, color: waterColor, minZoom: 4, maxZoom: 11, widths: riverWidths},
-	{class: feature.Railway, color: distantRailwayColor, maxZoom: 11, widths: railWidths},
-	{class: feature.TrunkRoad, color: trunkEdgeColor, minZoom: 9, maxZoom: 11, widths: trunkWidths, edgeWidth: 2},
-	{class: feature.TrunkRoad, color: trunkColor, minZoom: 9, maxZoom: 11, widths: trunkWidths},
+	{class: feature.LocalityLand, color: nearUrbanColor, minZoom: 10, maxZoom: 12},
+	{class: feature.LocalityLand, color: landColor, minZoom: 13},
+	{class: feature.LocalityArea, color: localityColor, minZoom: 13},
+	{class: feature.LocalityArea, color: localityEdgeColor, minZoom: 13, widths: []widthStop{{13, 1.5}, {16, 3}}},
+	{class: feature.River, color: waterColor, minZoom: 4, maxZoom: 12, widths: riverWidths},
+	{class: feature.Railway, color: distantRailwayColor, maxZoom: 12, widths: railWidths},
+	{class: feature.TrunkRoad, color: trunkEdgeColor, minZoom: 9, maxZoom: 12, widths: trunkWidths, edgeWidth: 2},
+	{class: feature.TrunkRoad, color: trunkColor, minZoom: 9, maxZoom: 12, widths: trunkWidths},
 	{class: feature.TrunkRoad, color: distantTrunkColor, minZoom: 6, maxZoom: 8, widths: trunkWidths},
+}
+
+// borderLayers draw the bundled borders, over an archive's streets too.
+var borderLayers = []layer{
 	{class: feature.StateBorder, color: stateBorderColor, maxZoom: 9, widths: []widthStop{{4, 1}, {9, 2.2}}},
-	{class: feature.NationalBorder, color: nationalBorderColor, maxZoom: 11, widths: []widthStop{{2, 1}, {4, 1.8}, {9, 3}}},
+	{class: feature.NationalBorder, color: nationalBorderColor, maxZoom: 12, widths: []widthStop{{2, 1}, {4, 1.8}, {9, 3}}},
 }
 
 func (l layer) isVisible(zoom float64) bool {

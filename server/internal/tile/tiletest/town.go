@@ -73,6 +73,11 @@ func buildLayers(random *rand.Rand) mvt.Layers {
 		add("places", "neighbourhood", "", fmt.Sprintf("Sector %d", random.IntN(1e6)), pickPoint())
 	}
 
+	// The two entrances of a station lie on either side of each tile's west and east edge.
+	for _, x := range []float64{-buffer / 2, buffer / 2, extent - buffer/2, extent + buffer/2} {
+		add("pois", "station", "", "Junction", orb.Point{x, 900})
+	}
+
 	var layers mvt.Layers
 	for _, name := range []string{"earth", "water", "roads", "pois", "places"} {
 		layers = append(layers, mvt.NewLayer(name, collections[name]))
