@@ -1,19 +1,71 @@
+const { withAndroidManifest } = require('expo/config-plugins');
+
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.thikana.mobile';
 const PANEL_COLOR = '#071A3D';
-const APPLICATION_ID = 'in.thikana.app';
+const ACTION_COLOR = '#1769E0';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+/** Stops an Android native build that has no key, because its map would crash on the phone. */
+function withMapKeyCheck(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    if (!androidGoogleMapsApiKey) throw new Error('GOOGLE_MAPS_API_KEY must be set to build the Android app');
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: 'Thikana',
   slug: 'thikana',
   scheme: 'thikana',
-  version: require('./package.json').version,
+  version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: PANEL_COLOR },
+    // A backup would copy drafts and threads to a cloud account, and restore the installation id on another phone.
+    allowBackup: false,
+    // Libraries and the project template declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
-  plugins: [['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: PANEL_COLOR }]],
+  plugins: [
+    withMapKeyCheck,
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+    ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: PANEL_COLOR }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Thikana uses your location only to centre the map.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Thikana adds the photos that you choose to your listing.',
+        cameraPermission: 'Thikana uses the camera to take photos for your listing.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACTION_COLOR }],
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+  ],
 };

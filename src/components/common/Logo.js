@@ -2,10 +2,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors, sizes } from '../../theme';
 
-// A map pin shaped like a house, with an arched door. assets/icon.svg draws the same path.
+// A map pin shaped like a house. assets/icon.svg draws the same path.
 const PIN_PATH =
-  'M46 7a6 6 0 0 1 8 0l29 25a7 7 0 0 1 2 5v19c0 6-2 10-6 14L54 94a6 6 0 0 1-8 0L21 70c-4-4-6-8-6-14V37a7 7 0 0 1 2-5z' +
-  'M38 46v16a2 2 0 0 0 2 2h20a2 2 0 0 0 2-2V46a12 12 0 0 0-24 0z';
+  'M47 5.5a4.6 4.6 0 0 1 6 0L67 17v-4.5a2 2 0 0 1 2-2h6a2 2 0 0 1 2 2V25l15 12.5c2 1.7 .9 4.5-1.7 4.5H81v9' +
+  'c0 19-17 33-28 44.5a4.2 4.2 0 0 1-6 0C36 84 19 70 19 51v-9H9.7C7.1 42 6 39.2 8 37.5z' +
+  'M38 49a12 12 0 1 0 24 0a12 12 0 1 0-24 0z';
 
 const Logo = ({ size = sizes.avatar }) => (
   <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
