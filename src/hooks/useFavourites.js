@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { playSelectionHaptic, showErrorToast, showInfoToast } from '../utils/feedback';
-import { useAccountQuery } from './useAccountQuery';
+import { useAccountPages, useAccountQuery } from './useAccountQuery';
 import useRequireSignIn from './useRequireSignIn';
 import { useRuntime } from './useRuntime';
 
@@ -15,6 +15,13 @@ export function useFavouriteIds() {
     staleTime: IDS_STALE_TIME_MS,
   });
   return query.data?.listingIds ?? NO_IDS;
+}
+
+/** The user's favourites with their details, newest first. */
+export function useFavouritePages() {
+  return useAccountPages(['favourites', 'list'], 'favourites', (services, cursor) =>
+    services.favourites.listFavourites(cursor),
+  );
 }
 
 async function saveFavourite(account, listingId, isFavourite) {

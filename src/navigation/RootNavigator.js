@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import useNotificationTaps from '../hooks/useNotificationTaps';
 import { TAB_ROUTE_BY_MODE } from '../hooks/useOpenTab';
+import useOfflineCopies from '../hooks/useOfflineCopies';
 import useReducedMotion from '../hooks/useReducedMotion';
 import { useRuntime } from '../hooks/useRuntime';
 import useSessionUpkeep from '../hooks/useSessionUpkeep';
@@ -31,10 +32,11 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.background },
 };
 
-/** Runs the hooks that navigate from outside a screen. It mounts once the navigator is ready. */
-const NavigationEffects = () => {
+/** Runs the hooks that belong to no screen. Some navigate, so it mounts once the navigator is ready. */
+const RootEffects = () => {
   useSessionUpkeep();
   useNotificationTaps();
+  useOfflineCopies();
   return null;
 };
 
@@ -75,7 +77,7 @@ const RootNavigator = () => {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
-      {isReady && <NavigationEffects />}
+      {isReady && <RootEffects />}
     </NavigationContainer>
   );
 };

@@ -20,6 +20,7 @@ export const colors = {
   danger: '#D92D20',
   heart: '#F04438',
   scrim: 'rgba(7, 26, 61, 0.6)',
+  photoOverlay: 'rgba(7, 26, 61, 0.75)',
   transparent: 'transparent',
 };
 
@@ -95,4 +96,8 @@ export const sizes = {
   thumbnail: 96,
   smallThumbnail: 56,
   cardPhoto: 180,
+  heroPhoto: 290,
+  smallMap: 170,
+  rangeTrack: 6,
+  rangeMarker: 14,
 };

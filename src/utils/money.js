@@ -24,6 +24,11 @@ export function formatShortRupees(amount) {
   return `₹${Math.floor(amount / (unit / 10)) / 10}${suffix}`;
 }
 
+/** How far `amount` lies above (positive) or below (negative) `reference`, in whole percent. */
+export function computePercentDifference(amount, reference) {
+  return Math.round(((amount - reference) / reference) * 100);
+}
+
 /**
  * Parses rupees as people type them. Blank text gives a null amount.
  * @returns {{ amount?: number | null, error?: string }}

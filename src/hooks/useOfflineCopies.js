@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { useFavouritePages } from './useFavourites';
+import useSavedSearches from './useSavedSearches';
+
+const MAX_PRELOADED_PAGES = 3;
+
+/** Loads the Saved tab's data without waiting for the tab to be opened, so that it is on the device when offline. */
+export default function useOfflineCopies() {
+  useSavedSearches();
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = useFavouritePages().query;
+  const shouldFetch = hasNextPage && fetchStatus === 'idle' && !isError && data.pages.length < MAX_PRELOADED_PAGES;
+
+  useEffect(() => {
+    if (shouldFetch) fetchNextPage();
+  }, [shouldFetch, fetchNextPage]);
+}
