@@ -2,7 +2,6 @@ package integration
 
 import (
 	"bytes"
-	"fmt"
 	"maps"
 	"os"
 	"os/exec"
@@ -23,20 +22,13 @@ const (
 var (
 	listeningPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
 	binaryDirectory  string
-	buildBinary      = sync.OnceValues(func() ([]byte, error) {
+	buildBinary      = sync.OnceValues(func() (output []byte, err error) {
+		if binaryDirectory, err = os.MkdirTemp("", "thikana-binary-"); err != nil {
+			return nil, err
+		}
 		return exec.Command("go", "build", "-buildvcs=false", "-o", binaryDirectory, "../cmd/thikana").CombinedOutput()
 	})
 )
-
-func TestMain(m *testing.M) {
-	var err error
-	if binaryDirectory, err = os.MkdirTemp("", "thikana-binary-"); err != nil {
-		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
-	}
-	defer os.RemoveAll(binaryDirectory)
-	m.Run()
-}
 
 // testProcess is the production binary, running `serve`.
 type testProcess struct {

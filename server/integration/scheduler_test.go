@@ -13,7 +13,7 @@ import (
 	"thikana/server/internal/scheduler"
 )
 
-// openSingleConnectionPool returns a pool on a new database, and marks the test as parallel.
+// openSingleConnectionPool returns a pool on an empty database, and marks the test as parallel.
 func openSingleConnectionPool(t *testing.T) *pgxpool.Pool {
 	t.Helper()
 	t.Parallel()

@@ -3,14 +3,24 @@ package integration
 
 import (
 	"context"
+	"errors"
+	"log"
 	"maps"
 	"net/http/httptest"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"thikana/server/dev/sandbox"
 )
+
+func TestMain(m *testing.M) {
+	m.Run()
+	if err := errors.Join(dropDatabases(), os.RemoveAll(binaryDirectory)); err != nil {
+		log.Fatal(err)
+	}
+}
 
 // testServer is a running server. Its jobs run only when a test calls runJob.
 type testServer struct {
@@ -19,7 +29,7 @@ type testServer struct {
 	url string
 }
 
-// startServer starts a server on a new database, and marks the test as parallel.
+// startServer starts a server on an empty database, and marks the test as parallel.
 func startServer(t *testing.T) *testServer {
 	t.Helper()
 	t.Parallel()
@@ -52,14 +62,6 @@ func startServerWith(t *testing.T, options sandbox.Options) *testServer {
 		require.NoError(t, box.Close())
 	})
 	return &testServer{Sandbox: box, t: t, url: httpServer.URL}
-}
-
-func createDatabase(t *testing.T) string {
-	t.Helper()
-	databaseURL, dropDatabase, err := sandbox.CreateTemporaryDatabase(t.Context())
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, dropDatabase()) })
-	return databaseURL
 }
 
 func (s *testServer) runJob(name string) {

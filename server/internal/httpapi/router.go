@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -23,13 +24,16 @@ var (
 	privateHeaders = map[string]string{"Cache-Control": "no-store"}
 )
 
+// loadSpecification parses once, since a test process builds hundreds of routers.
+var loadSpecification = sync.OnceValues(api.LoadSpecification)
+
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 }
 
 // NewRouter returns the handler for every route.
 func NewRouter(config config.Config, services Services) (http.Handler, error) {
-	specification, err := api.LoadSpecification()
+	specification, err := loadSpecification()
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
 	}
