@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -124,8 +123,7 @@ func (s *Service) attemptEmail(ctx context.Context, email dueEmail) error {
 		return ctx.Err()
 	}
 
-	// An SMTP refusal often quotes the address.
-	slog.Warn("e-mail for an unread message failed", "user_id", email.UserID, "error", strings.ReplaceAll(err.Error(), email.Address, "[recipient]"))
+	slog.Warn("e-mail for an unread message failed", "user_id", email.UserID, "error", err)
 	if email.FailureCount+1 >= maxEmailAttempts {
 		return s.recordEmailOutcome(ctx, email, emailOutcome{})
 	}
