@@ -10,6 +10,10 @@ module.exports = async function buildTestTargets() {
   const options = { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } };
   await Promise.all([
     runCommand('go', ['-C', 'server', 'build', '-o', SERVER_BINARY, './dev'], options),
-    runCommand('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_BUILD_DIRECTORY, 'dev/preview'], options),
+    runCommand(
+      'npx',
+      ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_BUILD_DIRECTORY, 'dev/preview'],
+      options,
+    ),
   ]);
 };

@@ -49,6 +49,11 @@ class Phone {
     return this.page.context().setOffline(isOffline);
   }
 
+  /** Cached data reaches the device's storage up to a second after it loads. */
+  async waitForStoredText(text) {
+    await expect.poll(() => this.page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
+  }
+
   /** Screens lower in the stack stay in the DOM, so every locator keeps to what is visible. */
   getText(text) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
