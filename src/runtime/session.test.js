@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createTestRuntime, TEST_USER } from '../testing/testRuntime';
+import { STORED_QUERY } from './queryCache';
+
+const PERSIST_DELAY_MS = 2000;
+const WORKPLACE = { name: 'Test Park', lat: 12.9, lng: 77.6, kind: 'work' };
+
+async function readAllStorage() {
+  await jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+function storePrivateQuery({ session, queryClient }, queryFn) {
+  const queryKey = session.getAccount().buildQueryKey('private');
+  return queryClient.prefetchQuery({ ...STORED_QUERY, queryKey, queryFn, retry: false });
+}
+
+test('the session survives a restart', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER });
+
+  const restarted = await createTestRuntime({ adapters: { keychain: runtime.adapters.keychain } });
+
+  expect(restarted.runtime.session.getAccount().userId).toBe(TEST_USER.id);
+});
+
+test('a token that outlived a reinstall is discarded', async () => {
+  const { keychain } = (await createTestRuntime({ user: TEST_USER })).runtime.adapters;
+  await AsyncStorage.clear();
+
+  await createTestRuntime({ adapters: { keychain } });
+
+  expect(await keychain.readToken()).toBeNull();
+});
+
+test('the token is kept out of ordinary storage', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER });
+
+  expect(await readAllStorage()).not.toContain(await runtime.adapters.keychain.readToken());
+});
+
+test('stored data survives a failed refresh and a restart', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER });
+  await storePrivateQuery(runtime, () => 'private text');
+  await storePrivateQuery(runtime, () => Promise.reject(new Error('refresh failed')));
+  await jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS);
+
+  const restarted = (await createTestRuntime({ adapters: { keychain: runtime.adapters.keychain } })).runtime;
+
+  expect(restarted.queryClient.getQueryData(restarted.session.getAccount().buildQueryKey('private'))).toBe(
+    'private text',
+  );
+});
+
+test("sign-out removes the account's cached data from the device", async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER, routes: { 'POST /auth/sign-out': '' } });
+  await storePrivateQuery(runtime, () => 'private text');
+  expect(await readAllStorage()).toContain('private text');
+
+  await runtime.session.signOut();
+
+  expect(await readAllStorage()).not.toContain('private text');
+});
+
+test("signing in as someone else clears the previous user's workplace", async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER });
+  runtime.stores.history.getState().setWorkplace(WORKPLACE);
+
+  await runtime.session.signIn({ user: { ...TEST_USER, id: 'user-2' }, token: 'other-token' });
+
+  expect(runtime.stores.history.getState().workplace).toBeNull();
+});
+
+test('account deletion leaves nothing of the user on the device', async () => {
+  const { runtime } = await createTestRuntime({
+    user: TEST_USER,
+    isOnline: false,
+    routes: { 'POST /me/delete-request': '' },
+  });
+  runtime.stores.history.getState().setWorkplace(WORKPLACE);
+  await runtime.session.getAccount().writeQueue.enqueue('updateUser', { displayName: TEST_USER.displayName });
+
+  await runtime.session.deleteAccount();
+
+  expect(await readAllStorage()).not.toMatch(/user-1|Test User|user@example|Test Park/);
+});
