@@ -113,6 +113,10 @@ func TestLeafDirectoryCycleIsAnError(t *testing.T) {
 	require.ErrorContains(t, verifyArchive(data), "nested")
 }
 
+func TestArchiveWithNoTilesIsAnError(t *testing.T) {
+	require.ErrorContains(t, verifyArchive(pmtilestest.BuildArchive(nil, pmtilestest.Options{})), "no entries")
+}
+
 func TestOversizedTileIsAnError(t *testing.T) {
 	data := pmtilestest.BuildArchive(map[maptile.Tile][]byte{{}: make([]byte, 9<<20)}, pmtilestest.Options{})
 

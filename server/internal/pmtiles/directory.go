@@ -5,6 +5,7 @@ import (
 	"encoding/binary"
 	"errors"
 	"fmt"
+	"math"
 	"sort"
 
 	"github.com/paulmach/orb/maptile"
@@ -31,6 +32,9 @@ func parseDirectory(data []byte) (directory, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read entry count: %w", err)
 	}
+	if entryCount == 0 {
+		return nil, errors.New("no entries")
+	}
 	if entryCount > uint64(reader.Len()/columnCount) {
 		return nil, fmt.Errorf("%d entries cannot fit in %d bytes", entryCount, len(data))
 	}
@@ -51,6 +55,9 @@ func parseDirectory(data []byte) (directory, error) {
 		current := entry{previous.tileID + idDeltas[index], runLengths[index], section{offsets[index] - 1, lengths[index]}}
 		if index > 0 && current.tileID <= previous.tileID {
 			return nil, errors.New("tile ids are not ascending")
+		}
+		if current.runLength > math.MaxUint64-current.tileID {
+			return nil, fmt.Errorf("run length %d overflows the tile id", current.runLength)
 		}
 		// Offsets are stored plus one, and 0 means contiguous with the previous entry.
 		if offsets[index] == 0 {
