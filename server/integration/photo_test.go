@@ -17,8 +17,8 @@ import (
 	"thikana/server/internal/photo"
 )
 
-// photoGracePeriod is a day longer than an unused photo is kept.
-const photoGracePeriod = 31 * dayLength
+// pastPhotoGracePeriod is a day longer than an unused photo is kept.
+const pastPhotoGracePeriod = 31 * dayLength
 
 func (s *testServer) listPhotoFiles() []string {
 	s.t.Helper()
@@ -97,9 +97,20 @@ func TestCleanupDeletesUnusedPhotoAfterGracePeriod(t *testing.T) {
 	server.signIn("Owner").uploadPhoto()
 	require.Len(t, server.listPhotoFiles(), 2)
 
-	server.runPhotoCleanupAfter(photoGracePeriod)
+	server.runPhotoCleanupAfter(pastPhotoGracePeriod)
 
 	require.Empty(t, server.listPhotoFiles())
+	requireEmptyTable(server, "photos")
+}
+
+func TestCleanupContinuesPastOneBatch(t *testing.T) {
+	server := startServer(t)
+	_, err := server.Services.Pool.Exec(t.Context(),
+		`INSERT INTO photos SELECT gen_random_uuid(), $1, $2 FROM generate_series(1, 2500)`, server.signIn("Owner").user.ID, server.Clock.Now())
+	require.NoError(t, err)
+
+	server.runPhotoCleanupAfter(pastPhotoGracePeriod)
+
 	requireEmptyTable(server, "photos")
 }
 
@@ -110,7 +121,7 @@ func TestCleanupKeepsPhotoThatDuplicateUses(t *testing.T) {
 	duplicate := owner.saveDraft(object{"photoIds": original.PhotoIds})
 	owner.delete(buildListingPath(original)).requireStatus(http.StatusNoContent)
 
-	server.runPhotoCleanupAfter(photoGracePeriod)
+	server.runPhotoCleanupAfter(pastPhotoGracePeriod)
 
 	owner.get(duplicate.Photos[0]).requireStatus(http.StatusOK)
 }
@@ -130,7 +141,7 @@ func TestCleanupKeepsPhotoThatSaveIsAttaching(t *testing.T) {
 	server := startServer(t)
 	owner := server.signIn("Owner")
 	uploaded := owner.uploadPhoto()
-	server.Clock.Advance(photoGracePeriod)
+	server.Clock.Advance(pastPhotoGracePeriod)
 	tx, err := server.Services.Pool.Begin(t.Context())
 	require.NoError(t, err)
 	defer tx.Rollback(t.Context())

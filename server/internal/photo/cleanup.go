@@ -34,18 +34,25 @@ func (s *Service) DeleteUnreferencedPhotos(ctx context.Context) error {
 // a save has just committed.
 func (s *Service) revokeAbandonedPhotos(ctx context.Context) error {
 	cutoff := s.clock.Now().Add(-gracePeriod)
+	lastID := uuid.Nil
 	for {
-		result, err := s.pool.Exec(ctx, `
-			UPDATE photos SET owner_id = NULL WHERE id = ANY(ARRAY(
-				SELECT id FROM photos WHERE owner_id IS NOT NULL AND last_used_at < $1 AND `+isUnreferenced+`
-				LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
-			))`, cutoff, cleanupBatchSize)
+		var revokedIDs []uuid.UUID
+		err := s.pool.QueryRow(ctx, `
+			WITH revoked AS (
+				UPDATE photos SET owner_id = NULL WHERE id = ANY(ARRAY(
+					SELECT id FROM photos
+					WHERE id > $1 AND owner_id IS NOT NULL AND last_used_at < $2 AND `+isUnreferenced+`
+					ORDER BY id LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+				)) RETURNING id
+			)
+			SELECT array_agg(id ORDER BY id) FROM revoked`, lastID, cutoff, cleanupBatchSize).Scan(&revokedIDs)
 		if err != nil {
 			return fmt.Errorf("revoke abandoned photos: %w", err)
 		}
-		if result.RowsAffected() < cleanupBatchSize {
+		if len(revokedIDs) < cleanupBatchSize {
 			return nil
 		}
+		lastID = revokedIDs[len(revokedIDs)-1]
 	}
 }
 

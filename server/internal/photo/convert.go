@@ -8,6 +8,7 @@ import (
 	"image/draw"
 	"image/jpeg"
 	"io"
+	"runtime"
 	"time"
 
 	"github.com/bep/imagemeta"
@@ -52,7 +53,7 @@ func convertImage(ctx context.Context, file *io.SectionReader) (map[Variant][]by
 	if err := conversionBudget.Acquire(ctx, reservedBytes); err != nil {
 		return nil, errBusy
 	}
-	defer conversionBudget.Release(reservedBytes)
+	defer releaseBudget(reservedBytes)
 
 	full, err := decodeUpright(ctx, file, header.format)
 	if err != nil {
@@ -67,6 +68,14 @@ func convertImage(ctx context.Context, file *io.SectionReader) (map[Variant][]by
 		return nil, err
 	}
 	return map[Variant][]byte{VariantFull: fullContent, VariantCard: cardContent}, nil
+}
+
+// releaseBudget collects a large conversion's garbage first, or the next one would allocate on top of it.
+func releaseBudget(reservedBytes int64) {
+	if reservedBytes > conversionBudgetBytes/2 {
+		runtime.GC()
+	}
+	conversionBudget.Release(reservedBytes)
 }
 
 // decodeUpright returns an opaque image whose long edge is at most maxLongEdgePixels.
