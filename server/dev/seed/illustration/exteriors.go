@@ -8,12 +8,12 @@ func drawBuildingFront(c *canvas) {
 	c.drawAt(452, groundY, 0.72, drawApartmentBlock)
 	c.drawAt(c.chooseNumber(245, 275), groundY, 1, drawApartmentBlock)
 	drawGarden(c)
-	c.fillRectangle(steel.lighten(0.4), 0, 346, canvasWidth, 10)
-	c.fillRectangle(charcoal.lighten(0.3), 0, 356, canvasWidth, 44)
+	c.fillRectangle(steel.lighten(0.4), 0, 338, canvasWidth, 5)
+	c.fillRectangle(charcoal.lighten(0.3), 0, 343, canvasWidth, 57)
 	for x := 10.0; x < canvasWidth; x += 80 {
-		c.fillRounded(cream, x, 382, 40, 3, 1.5)
+		c.fillRounded(cream, x, 372, 40, 3, 1.5)
 	}
-	c.drawAt(c.chooseNumber(120, 480), 372, 1, drawCar)
+	c.drawAt(c.chooseNumber(120, 480), 350, 0.85, drawCar)
 }
 
 func drawApartmentBlock(c *canvas) {
