@@ -6,10 +6,16 @@ import { AppState } from 'react-native';
 
 // Android's AsyncStorage holds about 2 MB in an entry, and an Indic character takes 3 bytes.
 const MAX_STORED_CHARACTERS = 600000;
+const MAX_STORED_PAGES = 3;
 const MAX_RETRY_COUNT = 1;
 
 /** Spread into a query's options to keep its data on the device for offline use. */
 export const STORED_QUERY = { meta: { isStored: true }, gcTime: Infinity };
+
+function trimPages(data) {
+  if (!data?.pages) return data;
+  return { pages: data.pages.slice(0, MAX_STORED_PAGES), pageParams: data.pageParams.slice(0, MAX_STORED_PAGES) };
+}
 
 /** Keeps the most recently updated queries that fit. A failed refresh does not discard the data before it. */
 function serializeCache(cache) {
@@ -17,7 +23,14 @@ function serializeCache(cache) {
   const queries = [];
   let characterCount = 0;
   for (const query of newestFirst) {
-    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+    const state = {
+      ...query.state,
+      data: trimPages(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    };
     const queryLength = JSON.stringify(state).length;
     if (characterCount + queryLength > MAX_STORED_CHARACTERS) continue;
     characterCount += queryLength;
