@@ -44,7 +44,7 @@
       <h2>Deleting your data</h2>
       <p>A deleted listing loses its description, building name and contact number at once, and its photos after 30 days. Its rent, size and position stay, so that favourites and conversations can show which home they were about.</p>
       <p>You can delete your account from Profile in the app, or <a href="/delete-account">on this site</a>. Your listings leave the map at once, and everything above is erased within 30 days. Messages that other people sent to you stay in their inbox.</p>
-      <p>We keep only a scrambled form of your e-mail address, so that it cannot sign in again.</p>
+      <p>Our backups can hold a copy for up to 30 days more. We keep only a scrambled form of your e-mail address, so that it cannot sign in again.</p>
     </section>
     <section>
       <h2>Questions and complaints</h2>
