@@ -1,0 +1,58 @@
+import { useRef, useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+
+import ListingCard from '../../components/listings/ListingCard';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { colors, sizes, spacing } from '../../theme';
+import { mapSizes } from '../../theme/map';
+
+const CARDS_PER_SCREEN = 4;
+
+/** A list of cards that opens at `getInitialOffset()`, and passes each new scroll offset to `onOffsetChange`. */
+const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRefresh, onOpenListing }) => {
+  const listRef = useRef(null);
+  const [initialOffset] = useState(getInitialOffset);
+  const isRestoredRef = useRef(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+
+  const handleContentSizeChange = () => {
+    if (!isRestoredRef.current) listRef.current.scrollToOffset({ offset: initialOffset, animated: false });
+    isRestoredRef.current = true;
+  };
+
+  const handleRefresh = async () => {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  };
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={listings}
+      renderItem={({ item }) => <ListingCard listing={item} onPress={onOpenListing} />}
+      ListHeaderComponent={header}
+      // Cards differ in height, so those above the offset must be laid out before the list can scroll there.
+      initialNumToRender={Math.floor(initialOffset / mapSizes.minListCard) + CARDS_PER_SCREEN}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && isOnline}
+          onRefresh={handleRefresh}
+          colors={[colors.action]}
+          tintColor={colors.action}
+        />
+      }
+      onContentSizeChange={handleContentSizeChange}
+      onScroll={({ nativeEvent }) => onOffsetChange(Math.max(0, nativeEvent.contentOffset.y))}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.gutter, paddingBottom: sizes.touchTarget + spacing.xl + spacing.gutter },
+});
+
+export default ListingFeed;

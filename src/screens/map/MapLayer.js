@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRuntime } from '../../hooks/useRuntime';
+import { spacing } from '../../theme';
+import { getCenter } from '../../utils/bbox';
+import { buildRevealTarget, buildZoomTarget } from './camera';
+import CityPicker from './CityPicker';
+import MapButtons from './MapButtons';
+import PreviewCarousel from './PreviewCarousel';
+import ResultMap from './ResultMap';
+import StatusCard from './StatusCard';
+import useUserLocation from './useUserLocation';
+import ZoomHint from './ZoomHint';
+
+/** The map and the controls along its bottom. It stays mounted under the list, which keeps its camera and cards. */
+const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selection, onOpenListing }) => {
+  const navigation = useNavigation();
+  const mapStore = useRuntime().stores.map;
+  const { moveCamera, setListOpen, setSelection } = mapStore.getState();
+  const { userPoint, showUserLocation, isLocating } = useUserLocation(isCountryView);
+  const insets = useSafeAreaInsets();
+
+  const handleSelect = (newSelection) => {
+    setSelection(newSelection);
+    const revealTarget = buildRevealTarget(viewport, newSelection.listings[newSelection.index], insets.top);
+    if (revealTarget) moveCamera(revealTarget);
+  };
+
+  const handleCompare = () =>
+    navigation.navigate('Compare', { ...getCenter(viewport.bbox), filters: mapStore.getState().filters });
+
+  const renderCard = () => {
+    if (selection) {
+      return (
+        <PreviewCarousel
+          key={selection.key}
+          selection={selection}
+          pageWidth={viewport.width}
+          onIndexChange={(index) => handleSelect({ ...selection, index })}
+          onOpen={onOpenListing}
+        />
+      );
+    }
+    if (isCountryView) return <CityPicker notice={notice} />;
+    return notice && <StatusCard {...notice} />;
+  };
+
+  return (
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      <ResultMap
+        viewport={viewport}
+        result={result}
+        selectedListing={selection?.listings[selection.index]}
+        userPoint={userPoint}
+        onSelect={(listings) => handleSelect({ listings, index: 0, key: (selection?.key ?? 0) + 1 })}
+      />
+      <View style={styles.controls}>
+        {result.hasMore && !notice && !selection && (
+          <ZoomHint onPress={() => moveCamera(buildZoomTarget(viewport, 1))} />
+        )}
+        <MapButtons
+          result={result}
+          isLocating={isLocating}
+          onCompare={isCountryView ? null : handleCompare}
+          onOpenList={() => setListOpen(true)}
+          onLocate={showUserLocation}
+        />
+        {renderCard()}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { bottom: spacing.xl, gap: spacing.md, left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
+});
+
+export default MapLayer;
