@@ -33,7 +33,6 @@ export default function useListingSearch() {
   const { services } = useAccount();
   const bbox = useDeviceStore('map', (state) => state.bbox);
   const filters = useDeviceStore('map', (state) => state.filters);
-  const isMoving = useDeviceStore('map', (state) => state.targetBbox !== null);
   const lastResult = useDeviceStore('map', (state) => state.lastResult);
   const setLastResult = useDeviceStore('map', (state) => state.setLastResult);
   const isFocused = useIsFocused();
@@ -42,8 +41,8 @@ export default function useListingSearch() {
   const query = useQuery({
     queryKey: ['search', 'listings', bbox, filters],
     queryFn: ({ signal }) => fetchResult(services.search, { bbox, filters }, signal),
-    // Coming back to the map refreshes it. The area that the camera is about to leave is not refreshed.
-    enabled: (cachedQuery) => isFocused && !(isMoving && cachedQuery.state.data),
+    // Coming back to the map refreshes it.
+    enabled: isFocused,
     gcTime: RESULT_CACHE_MS,
   });
 

@@ -3,6 +3,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import useLocateUser from '../../hooks/useLocateUser';
 import { useRuntime } from '../../hooks/useRuntime';
 
+async function getPermittedPosition(location) {
+  return (await location.hasPermission()) ? location.getPosition() : null;
+}
+
 /**
  * `showUserLocation()` centres the map on the user, at `userPoint`. The map also opens there when it has no area to
  * return to (`isCountryView`) and the permission is already granted. It never asks for the permission on its own.
@@ -22,17 +26,18 @@ export default function useUserLocation(isCountryView) {
     if (point) showPoint(point);
   };
 
-  // The user may have moved the map while the position was being read.
+  const [shouldLocateAtStart] = useState(isCountryView);
   const showOpeningPoint = useEffectEvent((point) => {
-    if (isCountryView && !stores.map.getState().targetBbox) showPoint(point);
-  });
-  const locateAtStart = useEffectEvent(async () => {
-    if (isCountryView && (await adapters.location.hasPermission()))
-      showOpeningPoint(await adapters.location.getPosition());
+    // The user may have moved the map while the position was being read.
+    if (point && isCountryView && !stores.map.getState().targetBbox) showPoint(point);
   });
   useEffect(() => {
-    locateAtStart().catch((error) => console.warn('The opening position is unavailable', error.code));
-  }, []);
+    if (!shouldLocateAtStart) return;
+    getPermittedPosition(adapters.location).then(
+      (point) => showOpeningPoint(point),
+      (error) => console.warn('The opening position is unavailable', error.code),
+    );
+  }, [shouldLocateAtStart, adapters]);
 
   return { userPoint, showUserLocation, isLocating };
 }
