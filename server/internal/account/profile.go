@@ -30,7 +30,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.U
 
 	var displayName *string
 	if update.DisplayName != nil {
-		displayName = new(strings.Join(strings.Fields(*update.DisplayName), " "))
+		displayName = new(normalizeName(*update.DisplayName))
 		if length := utf8.RuneCountInString(*displayName); length < minDisplayNameLength || length > maxDisplayNameLength {
 			fieldErrors["displayName"] = "Your name must be 2 to 40 characters long"
 		}

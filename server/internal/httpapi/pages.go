@@ -83,6 +83,9 @@ func (p *pageHandler) confirmDeletion(w http.ResponseWriter, r *http.Request) er
 // renderPage writes the template called name. A failure that is not nil sets the status and is shown on the page.
 func (p *pageHandler) renderPage(w http.ResponseWriter, r *http.Request, name string, failure error) error {
 	data := pageData{OperatorContact: p.operatorContact, Email: r.PostFormValue("email")}
+	if email, err := account.NormalizeEmail(data.Email); err == nil {
+		data.Email = email
+	}
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")
 	if failure != nil {
 		status, body := translateError(w, r, failure)

@@ -11,8 +11,8 @@
 <body>
   <header>
     <p class="brand">
-      <svg viewBox="0 0 24 28" width="24" height="28" aria-hidden="true">
-        <path fill="currentColor" fill-rule="evenodd" d="M12 1 23 10v7.5L12 27 1 17.5V10Zm0 9.5a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7Z"/>
+      <svg viewBox="0 0 100 100" width="28" height="28" aria-hidden="true">
+        <path fill="currentColor" fill-rule="evenodd" d="M47 5.5a4.6 4.6 0 0 1 6 0L67 17v-4.5a2 2 0 0 1 2-2h6a2 2 0 0 1 2 2V25l15 12.5c2 1.7 .9 4.5-1.7 4.5H81v9c0 19-17 33-28 44.5a4.2 4.2 0 0 1-6 0C36 84 19 70 19 51v-9H9.7C7.1 42 6 39.2 8 37.5zM38 49a12 12 0 1 0 24 0a12 12 0 1 0-24 0z"/>
       </svg>
       Thikana
     </p>
