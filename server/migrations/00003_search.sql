@@ -27,6 +27,10 @@ CREATE INDEX listings_type_location ON listings (
 -- test alone undercounts the matches, and the planner then sorts thousands of them.
 CREATE STATISTICS listings_filter_combinations (mcv) ON type, bedrooms, furnishing, occupant_gender FROM listings;
 
+-- A scan visits the table for each page that has changed since the last vacuum, and the default
+-- threshold of 20% of the rows would leave nearly every page so.
+ALTER TABLE listings SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+
 CREATE INDEX listings_locality_rents ON listings (
     locality_id, type, bedrooms, sharing_count, is_room_kitchen, rent, id
 ) WHERE status = 'active';

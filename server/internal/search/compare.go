@@ -20,6 +20,7 @@ var errPlaceNotFound = apperror.New(apperror.KindNotFound, "place_not_found", "C
 
 // compareQuery takes @locality_ids with the current locality first and its neighbors nearest first.
 // It chooses the rows before it aggregates, because a city has dozens of neighbors in range.
+// ORDER BY keeps the probe in listings_locality_rents, where EXISTS could scan the table.
 const compareQuery = `
 	SELECT chosen.id, rents.*
 	FROM (

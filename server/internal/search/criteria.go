@@ -131,12 +131,21 @@ func resolveMaxParking(parking *api.Parking) *api.Parking {
 // expandCounts returns the ascending counts that choices stand for, or nil for no choices.
 func expandCounts(choices []int) []int {
 	var counts []int
-	for count := 1; count <= maxCount; count++ {
-		if slices.Contains(choices, count) || slices.Contains(choices, min(count, openEndedCount)) {
+	for _, choice := range choices {
+		for count := choice; count <= getUpperCount(choice); count++ {
 			counts = append(counts, count)
 		}
 	}
-	return counts
+	slices.Sort(counts)
+	return slices.Compact(counts)
+}
+
+// getUpperCount returns the highest bedroom or sharing count that choice stands for.
+func getUpperCount(choice int) int {
+	if choice == openEndedCount {
+		return maxCount
+	}
+	return choice
 }
 
 // sortEnumValues returns the distinct values in the order of enum. Nil stays nil, and empty stays empty.

@@ -17,8 +17,8 @@ const medianRentExpression = `CASE WHEN count(*) >= 3
 
 // similarHomePredicate takes the arguments of buildSimilarHomeArguments.
 const similarHomePredicate = `status = 'active' AND type = @type
-	AND (@bedroom_counts::integer[] IS NULL OR bedrooms = ANY (@bedroom_counts) AND is_room_kitchen = @is_room_kitchen)
-	AND (@sharing_counts::integer[] IS NULL OR sharing_count = ANY (@sharing_counts))`
+	AND (@min_bedrooms::integer IS NULL OR bedrooms BETWEEN @min_bedrooms AND @max_bedrooms AND is_room_kitchen = @is_room_kitchen)
+	AND (@min_sharing_count::integer IS NULL OR sharing_count BETWEEN @min_sharing_count AND @max_sharing_count)`
 
 // FindSimilarMedianRent returns the median rent of the other active homes of the same type and size
 // in the listing's locality, or nil when there are fewer than 3.
@@ -46,11 +46,11 @@ func buildSimilarHomeArguments(propertyType api.PropertyType, bedrooms *int, isR
 	arguments := pgx.NamedArgs{"type": propertyType, "is_room_kitchen": isRoomKitchen}
 	switch isShared := slices.Contains(sharedHomeTypes, propertyType); {
 	case isShared && sharingCount != nil:
-		arguments["sharing_counts"] = expandCounts([]int{*sharingCount})
+		arguments["min_sharing_count"], arguments["max_sharing_count"] = *sharingCount, getUpperCount(*sharingCount)
 	case !isShared && isRoomKitchen:
-		arguments["bedroom_counts"] = []int{1}
+		arguments["min_bedrooms"], arguments["max_bedrooms"] = 1, 1
 	case !isShared && bedrooms != nil:
-		arguments["bedroom_counts"] = expandCounts([]int{*bedrooms})
+		arguments["min_bedrooms"], arguments["max_bedrooms"] = *bedrooms, getUpperCount(*bedrooms)
 	}
 	return arguments
 }
