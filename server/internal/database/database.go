@@ -25,6 +25,10 @@ const (
 	defaultMaxConnections = 16
 )
 
+// PlanEachCall, as a query's first argument, makes PostgreSQL plan for that call's values and the
+// tables' current sizes. A prepared statement would settle on one generic plan.
+const PlanEachCall = pgx.QueryExecModeCacheDescribe
+
 // Querier is the part of pgx that a pool and a transaction share.
 type Querier interface {
 	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
@@ -39,6 +43,8 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, ErrMalformedURL
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
+	// An overestimated plan would spend 100 ms or more compiling a query that runs in a few.
+	config.ConnConfig.RuntimeParams["jit"] = "off"
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		config.MaxConns = defaultMaxConnections
 	}

@@ -4,7 +4,6 @@ package httpapi
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"thikana/server/api"
 	"thikana/server/internal/account"
 	"thikana/server/internal/alert"
 	"thikana/server/internal/conversation"
@@ -41,6 +40,5 @@ type Services struct {
 // handler implements api.StrictServerInterface, with one file for each resource.
 // The generated server ignores a method's response when its error is not nil.
 type handler struct {
-	api.StrictServerInterface
 	Services
 }
