@@ -117,12 +117,9 @@ test('filters', async ({ phone, capture }) => {
   await capture('filters-offline');
 });
 
-test('map while empty, denied, failing, offline and loading', async ({ phone, capture }) => {
+test('map while empty, offline, failing, loading and denied', async ({ phone, capture }) => {
   await showPlace(phone, 'Mysuru');
   await capture('map-empty');
-  await phone.page.context().grantPermissions([]);
-  await phone.pressButton('Show my location');
-  await capture('map-location-denied');
 
   await showPlace(phone, 'Indiranagar Bengaluru');
   await phone.setOffline(true);
@@ -142,6 +139,11 @@ test('map while empty, denied, failing, offline and loading', async ({ phone, ca
   await capture('map-loading');
   await phone.pressButton('List');
   await capture('list-loading');
+
+  await phone.pressButton('Show map');
+  await phone.page.context().grantPermissions([]);
+  await phone.pressButton('Show my location');
+  await capture('map-location-denied');
 });
 
 test('the longest content, and saving a search', async ({ phone, api, capture }) => {

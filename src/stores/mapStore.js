@@ -1,14 +1,14 @@
-import { buildBboxAround, INDIA_BBOX, normalizeBbox } from '../utils/bbox';
+import { buildBboxAround, INDIA_BBOX, isSameCamera, normalizeBbox } from '../utils/bbox';
 import { openPersistedStore } from './persistence';
 
-const CITY_ZOOM = 11;
-const LOCALITY_ZOOM = 14;
+const ZOOM_BY_PLACE_KIND = { city: 11, landmark: 14, locality: 15 };
 
 const INITIAL_STATE = {
   /** The viewport where the map last settled. */
   bbox: INDIA_BBOX,
-  /** Where the camera is to move, until the map settles. */
+  /** Where the camera is to move, until it has moved. */
   targetBbox: null,
+  cameraMoveCount: 0,
   filters: {},
   /** The place that was last searched for. */
   place: null,
@@ -22,6 +22,12 @@ const INITIAL_STATE = {
 
 const selectStoredState = ({ bbox, filters, place, lastResult }) => ({ bbox, filters, place, lastResult });
 
+/** The map also settles without moving: on a resize, and when Android recreates it. A target must outlast that. */
+function buildSettledState(state, bbox) {
+  if (isSameCamera(state.bbox, bbox)) return { bbox };
+  return { bbox, targetBbox: null, cameraMoveCount: state.cameraMoveCount + 1 };
+}
+
 export function openMapStore() {
   return openPersistedStore(
     'map',
@@ -31,14 +37,13 @@ export function openMapStore() {
       return {
         ...INITIAL_STATE,
         /** Moves the map to `{ name, city, lat, lng, kind }`. */
-        showPlace: (place) =>
-          showArea(buildBboxAround(place, place.kind === 'city' ? CITY_ZOOM : LOCALITY_ZOOM), { place }),
+        showPlace: (place) => showArea(buildBboxAround(place, ZOOM_BY_PLACE_KIND[place.kind ?? 'locality']), { place }),
         /** Moves the map to `{ lat, lng }`. */
-        showPoint: (point) => showArea(buildBboxAround(point, LOCALITY_ZOOM)),
+        showPoint: (point) => showArea(buildBboxAround(point, ZOOM_BY_PLACE_KIND.landmark)),
         /** Moves the map to `bbox` and applies `filters`. */
         showSearch: ({ bbox, filters }) => showArea([...bbox], { filters }),
         moveCamera: (targetBbox) => set({ targetBbox }),
-        settleCamera: (bbox) => set({ bbox: normalizeBbox(bbox), targetBbox: null }),
+        settleCamera: (bbox) => set((state) => buildSettledState(state, normalizeBbox(bbox))),
         applyFilters: (filters) => set({ filters, selection: null }),
         setLastResult: (lastResult) => set({ lastResult }),
         setListOpen: (isListOpen) => set({ isListOpen }),

@@ -4,6 +4,8 @@ export const mapColors = {
   viewedPin: '#E3E8F0',
   pinBorder: '#B8C4D6',
   halo: 'rgba(23, 105, 224, 0.22)',
+  /** From the top of the screen down, so that pins and labels recede under the status bar and the controls. */
+  headerFade: ['rgba(246, 248, 252, 0.96)', 'rgba(246, 248, 252, 0.88)', 'rgba(246, 248, 252, 0)'],
   creditFill: 'rgba(255, 255, 255, 0.8)',
   histogramBar: '#D5DEEC',
 };
@@ -18,8 +20,8 @@ export const mapSizes = {
   selectedPinHeight: 36,
   /** The widest character of a rent label. */
   pinCharacter: 9,
-  pinPadding: 9,
-  pinHeart: 16,
+  pinPadding: 8,
+  pinHeart: 14,
   /** What the selected pin and the shadow add to each side of a pin. */
   pinMargin: 7,
   cluster: 38,
@@ -32,7 +34,7 @@ export const mapSizes = {
   previewPhoto: 120,
   narrowPreviewPhoto: 84,
   /** The map under the search bar and the chips, and under the buttons and the preview card. */
-  coveredTop: 130,
+  coveredTop: 150,
   coveredBottom: 230,
   /** No list card is shorter. */
   minListCard: 280,

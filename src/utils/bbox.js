@@ -8,6 +8,8 @@ const DECIMAL_COUNT = 6;
 const REFERENCE_WIDTH = 390;
 // A target is this much wider than it is high, so that its width decides the zoom on a map of any shape.
 const TARGET_ASPECT_RATIO = 4;
+// As a part of the viewport's width.
+const CAMERA_TOLERANCE = 0.01;
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 18;
@@ -34,6 +36,13 @@ export function getCenter([south, west, north, east]) {
 
 export function containsPoint([south, west, north, east], { lat, lng }) {
   return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** True when two viewports share their centre and zoom, though one may be shorter, as it is above the keyboard. */
+export function isSameCamera(first, second) {
+  const tolerance = (first[3] - first[1]) * CAMERA_TOLERANCE;
+  const differences = [first[1] - second[1], first[3] - second[3], getCenter(first).lat - getCenter(second).lat];
+  return differences.every((difference) => Math.abs(difference) <= tolerance);
 }
 
 /** The zoom at which `bbox` fills a map that is `width` points wide. */

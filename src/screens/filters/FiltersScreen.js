@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../../components/common/Button';
+import Divider from '../../components/common/Divider';
 import Footer from '../../components/common/Footer';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
@@ -28,7 +29,8 @@ const FiltersScreen = ({ navigation }) => {
         </Text>
         <IconButton label="Close" icon="close" onPress={navigation.goBack} />
       </View>
-      <ScrollContent scrollEnabled={!isDragging} contentContainerStyle={styles.content}>
+      <Divider />
+      <ScrollContent scrollEnabled={!isDragging}>
         {listShownGroups(draft.filters).map((group) => (
           <FilterControl key={group.name} group={group} draft={draft} onDragChange={setIsDragging} />
         ))}
@@ -49,7 +51,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.gutter,
   },
-  content: { paddingTop: spacing.xs },
 });
 
 export default FiltersScreen;

@@ -15,10 +15,11 @@ const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOp
         <Button
           title="Compare"
           icon={isNarrow ? undefined : 'stats-chart'}
-          variant="light"
+          variant="secondary"
           isPill
           isFloating
           onPress={onCompare}
+          style={styles.compareButton}
         />
       ) : (
         <View style={styles.spacer} />
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   spacer: { pointerEvents: 'none', width: sizes.touchTarget },
+  compareButton: { backgroundColor: colors.card },
   listButton: { flexShrink: 1 },
   spinner: {
     backgroundColor: colors.card,

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
+import { mapColors, mapSizes } from '../../theme/map';
 import { getCenter } from '../../utils/bbox';
 import { buildRevealTarget, buildZoomTarget } from './camera';
 import CityPicker from './CityPicker';
@@ -13,6 +15,8 @@ import ResultMap from './ResultMap';
 import StatusCard from './StatusCard';
 import useUserLocation from './useUserLocation';
 import ZoomHint from './ZoomHint';
+
+const FADE_LOCATIONS = [0, 0.72, 1];
 
 /** The map and the controls along its bottom. It stays mounted under the list, which keeps its camera and cards. */
 const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selection, onOpenListing }) => {
@@ -43,12 +47,13 @@ const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selectio
         />
       );
     }
-    if (isCountryView) return <CityPicker notice={notice} />;
+    if (isCountryView) return <CityPicker notice={notice} hasMore={result.hasMore} />;
     return notice && <StatusCard {...notice} />;
   };
+  const card = renderCard();
 
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
       <ResultMap
         viewport={viewport}
         result={result}
@@ -56,10 +61,13 @@ const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selectio
         userPoint={userPoint}
         onSelect={(listings) => handleSelect({ listings, index: 0, key: (selection?.key ?? 0) + 1 })}
       />
+      <LinearGradient
+        colors={mapColors.headerFade}
+        locations={FADE_LOCATIONS}
+        style={[styles.fade, { height: insets.top + mapSizes.coveredTop }]}
+      />
       <View style={styles.controls}>
-        {result.hasMore && !notice && !selection && (
-          <ZoomHint onPress={() => moveCamera(buildZoomTarget(viewport, 1))} />
-        )}
+        {result.hasMore && !card && <ZoomHint onPress={() => moveCamera(buildZoomTarget(viewport, 1))} />}
         <MapButtons
           result={result}
           isLocating={isLocating}
@@ -67,13 +75,14 @@ const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selectio
           onOpenList={() => setListOpen(true)}
           onLocate={showUserLocation}
         />
-        {renderCard()}
+        {card}
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  fade: { pointerEvents: 'none' },
   controls: { bottom: spacing.xl, gap: spacing.md, left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
 });
 

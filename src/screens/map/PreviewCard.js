@@ -18,6 +18,7 @@ import { joinParts } from '../../utils/text';
 const PreviewCard = ({ listing, positionText, onPress }) => {
   const workplaceDistance = useWorkplaceDistance(listing);
   const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+  const availability = formatAvailability(listing.availableFrom).replace('Available from', 'From');
 
   return (
     <View style={styles.card}>
@@ -37,9 +38,7 @@ const PreviewCard = ({ listing, positionText, onPress }) => {
             {formatListingHeadline(listing)}
           </Text>
           <Text variant="caption">{joinParts(listing.localityName, workplaceDistance)}</Text>
-          <Text variant="caption">
-            {joinParts(`Deposit ${formatShortRupees(listing.deposit)}`, formatAvailability(listing.availableFrom))}
-          </Text>
+          <Text variant="caption">{joinParts(`Deposit ${formatShortRupees(listing.deposit)}`, availability)}</Text>
         </View>
       </Touchable>
       <FavouriteButton listingId={listing.id} variant="plain" style={styles.heart} />

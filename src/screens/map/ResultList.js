@@ -7,6 +7,7 @@ import Notice from '../../components/common/Notice';
 import SegmentTabs from '../../components/common/SegmentTabs';
 import Skeleton from '../../components/common/Skeleton';
 import Text from '../../components/common/Text';
+import { useDeviceStore } from '../../hooks/useRuntime';
 import { colors, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import ListingFeed from './ListingFeed';
@@ -22,7 +23,8 @@ const ORDER_OPTIONS = [
 const ResultList = ({ isOpen, search: { result, status, refetch }, notice, onOpenListing, onClose }) => {
   const { order, changeOrder, sortedListings } = useListOrder(result.listings);
   const scrollRef = useRef({ feedKey: null, offset: 0 });
-  const feedKey = JSON.stringify([result.bbox, result.filters, order]);
+  const cameraMoveCount = useDeviceStore('map', (state) => state.cameraMoveCount);
+  const feedKey = JSON.stringify([cameraMoveCount, result.filters, order]);
   if (!isOpen) return null;
 
   const renderHeader = () => {
@@ -33,7 +35,7 @@ const ResultList = ({ isOpen, search: { result, status, refetch }, notice, onOpe
       );
     }
     if (result.hasMore)
-      return <Notice message={`These are the newest ${result.listings.length} homes. Zoom in to see more.`} />;
+      return <Notice message={`Showing the newest ${result.listings.length}. Zoom in to see more.`} />;
     return <Text variant="section">{formatCount(result.listings.length, 'home')} in this area</Text>;
   };
 

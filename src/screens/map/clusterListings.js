@@ -1,16 +1,20 @@
 import Supercluster from 'supercluster';
 
+import { spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { MAX_ZOOM, projectPoint } from '../../utils/bbox';
 import { formatShortRupees } from '../../utils/money';
 
-const CLUSTER_OPTIONS = { radius: mapSizes.cluster, extent: 256, maxZoom: MAX_ZOOM };
+const CLUSTER_OPTIONS = { radius: mapSizes.pinHeight, extent: 256, maxZoom: MAX_ZOOM };
 const WORLD_BOUNDS = [-180, -90, 180, 90];
-const CLUSTER_SIZE = { width: mapSizes.clusterHalo, height: mapSizes.clusterHalo };
+// Halos may overlap, and circles may not.
+const CLUSTER_SIZE = { width: mapSizes.cluster + spacing.xs, height: mapSizes.cluster + spacing.xs };
 
 /** The width of a rent pin, in points. */
 export function measurePinWidth(rent, hasHeart) {
-  const labelWidth = formatShortRupees(rent).length * mapSizes.pinCharacter;
+  const label = formatShortRupees(rent);
+  // A decimal point is half as wide as a digit.
+  const labelWidth = Math.ceil((label.length - (label.includes('.') ? 0.5 : 0)) * mapSizes.pinCharacter);
   return labelWidth + 2 * mapSizes.pinPadding + (hasHeart ? mapSizes.pinHeart : 0);
 }
 
@@ -18,7 +22,7 @@ function buildGroup(listings, zoom) {
   const average = (field) => listings.reduce((sum, listing) => sum + listing[field], 0) / listings.length;
   const point = { lat: average('lat'), lng: average('lng') };
   // Every pin has room for a heart, so that adding a favourite moves nothing.
-  const pinSize = { width: measurePinWidth(listings[0].rent, true), height: mapSizes.selectedPinHeight };
+  const pinSize = { width: measurePinWidth(listings[0].rent, true), height: mapSizes.pinHeight + spacing.xxs };
   return { listings, ...point, ...projectPoint(point, zoom), ...(listings.length === 1 ? pinSize : CLUSTER_SIZE) };
 }
 

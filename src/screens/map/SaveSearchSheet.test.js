@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+
+import { ErrorResponse } from '../../testing/fakeServer';
+import { advanceTime, HSR_BBOX, renderMapApp } from '../../testing/mapApp';
+import { TEST_USER } from '../../testing/testRuntime';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
+
+const SAVE_ROUTE = 'PUT /searches/search-1';
+
+async function openSheet({ response = {}, ...options } = {}) {
+  randomUUID.mockReturnValue('search-1');
+  const app = await renderMapApp({ user: TEST_USER, routes: { [SAVE_ROUTE]: response }, ...options });
+  await app.press('Save this search');
+  await advanceTime();
+  return app;
+}
+
+test('saves the area and the filters under a suggested name', async () => {
+  const filters = { bedrooms: [2] };
+  const app = await openSheet({ filters });
+
+  await app.press('Save search');
+
+  const [request] = app.server.listRequests(SAVE_ROUTE);
+  expect(request.body).toEqual({ name: '2 BHK in HSR Layout', bbox: HSR_BBOX, filters, alertsOn: true });
+});
+
+test('a blank name is refused beside its field', async () => {
+  const app = await openSheet();
+
+  await app.type('Name', '  ');
+  await app.press('Save search');
+
+  expect(screen.getByText('Give this search a name')).toBeVisible();
+  expect(app.server.listRequests(SAVE_ROUTE)).toEqual([]);
+});
+
+test("the limit of 20 shows the server's message and keeps the name", async () => {
+  const response = new ErrorResponse(409, { code: 'search_limit_reached', message: 'You can keep 20 searches' });
+  const app = await openSheet({ response });
+
+  await app.type('Name', 'Near the lake');
+  await app.press('Save search');
+
+  expect(await screen.findByText('You can keep 20 searches')).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Near the lake');
+});
+
+test('offline, the button gives the reason and opens nothing', async () => {
+  const app = await renderMapApp({ user: TEST_USER, isOnline: false });
+
+  await app.press('Save this search, unavailable offline');
+
+  expect(screen.getByText('Saving a search needs a connection')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
