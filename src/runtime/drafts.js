@@ -1,3 +1,0 @@
-export async function openDrafts() {
-  return { start: () => () => {}, deleteFiles: async () => {} };
-}
