@@ -24,8 +24,6 @@ export default function createPhotoService(client) {
 
       try {
         return await client.post('/photos', body, {
-          // Without it axios labels the body as URL-encoded on a phone. The native layer adds the boundary.
-          headers: { 'Content-Type': 'multipart/form-data' },
           timeout: 0,
           signal: controller.signal,
           onUploadProgress({ progress = 0 }) {

@@ -87,10 +87,11 @@ export function createDraftSync(account, storage, uploads) {
 
     /** Sends a published listing's edit. Resolves to `{ isQueued }`, and rejects only with a refusal. */
     async submitChanges(id) {
-      await storage.updateDraft(id, { submittedForm: storage.getDraft(id).form, isRefused: false, fieldErrors: {} });
+      const { form } = storage.getDraft(id);
+      await storage.updateDraft(id, { submittedForm: form, isRefused: false, fieldErrors: {} });
       if (!account.network.isOnline()) return { isQueued: true };
       try {
-        await runExclusively(id, () => sendQueuedForm(id));
+        await runExclusively(id, () => requests.saveForm(id, form));
         return { isQueued: false };
       } catch (error) {
         if (isFinalRefusal(error)) throw error;

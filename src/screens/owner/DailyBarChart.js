@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import Text from '../../components/common/Text';
+import { borders, colors, spacing, typography } from '../../theme';
+import { ownerSizes } from '../../theme/owner';
+import { formatDate } from '../../utils/dates';
+import { findAxisMaximum, SECTION_COUNT } from './chartData';
+
+const BAR_WIDTH_FRACTION = 0.66;
+const formatAxisLabel = (label) => (label >= 1000 ? `${label / 1000}k` : label);
+
+/** Fits every bar into its own width, and highlights `peakBar`. */
+const DailyBarChart = ({ bars, peakBar, label }) => {
+  const [width, setWidth] = useState(0);
+  const plotWidth = width - ownerSizes.chartAxisWidth;
+  const slotWidth = plotWidth / bars.length;
+  const barWidth = Math.min(slotWidth * BAR_WIDTH_FRACTION, ownerSizes.maxBarWidth);
+  const barRadius = Math.min(ownerSizes.barRadius, barWidth / 2);
+
+  return (
+    <View accessible role="img" aria-label={label} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View aria-hidden style={styles.plot}>
+        {width > 0 && (
+          <BarChart
+            data={bars.map((bar) => ({ value: bar.value, frontColor: bar === peakBar ? colors.panel : colors.action }))}
+            width={plotWidth}
+            height={ownerSizes.chartHeight}
+            barWidth={barWidth}
+            barBorderTopLeftRadius={barRadius}
+            barBorderTopRightRadius={barRadius}
+            spacing={slotWidth - barWidth}
+            initialSpacing={(slotWidth - barWidth) / 2}
+            endSpacing={0}
+            maxValue={findAxisMaximum(peakBar.value)}
+            noOfSections={SECTION_COUNT}
+            formatYLabel={formatAxisLabel}
+            yAxisLabelWidth={ownerSizes.chartAxisWidth}
+            yAxisTextStyle={typography.caption}
+            yAxisThickness={0}
+            xAxisColor={colors.border}
+            xAxisThickness={borders.thin}
+            xAxisLabelsHeight={0}
+            rulesType="solid"
+            rulesColor={colors.skeleton}
+            allowFontScaling={false}
+            disablePress
+            disableScroll
+          />
+        )}
+      </View>
+      <View style={styles.dates}>
+        <Text variant="caption">{formatDate(bars[0].date)}</Text>
+        <Text variant="caption">{formatDate(bars[Math.floor(bars.length / 2)].date)}</Text>
+        <Text variant="caption">Today</Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  plot: { minHeight: ownerSizes.chartHeight + spacing.gutter, pointerEvents: 'none' },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: ownerSizes.chartAxisWidth },
+});
+
+export default DailyBarChart;
