@@ -19,7 +19,10 @@ function replaceEntry(data, status, listingId, entry) {
   const pages = data.pages.map((page, index) => ({
     ...page,
     counts: { ...page.counts, [status]: page.counts[status] + countChange },
-    listings: [...(index === 0 ? addedEntries : []), ...page.listings.filter(({ listing }) => listing.id !== listingId)],
+    listings: [
+      ...(index === 0 ? addedEntries : []),
+      ...page.listings.filter(({ listing }) => listing.id !== listingId),
+    ],
   }));
   return { ...data, pages };
 }

@@ -114,7 +114,8 @@ export function createDraftRequests(account, storage, uploads) {
       await cacheOwnedListing(account, id, listing);
       return listing;
     } catch (error) {
-      if (error.isRefusal) await storage.updateDraft(id, { isPublishUnconfirmed: false, fieldErrors: error.fieldErrors });
+      if (error.isRefusal)
+        await storage.updateDraft(id, { isPublishUnconfirmed: false, fieldErrors: error.fieldErrors });
       throw error;
     }
   }

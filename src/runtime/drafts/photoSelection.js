@@ -29,7 +29,8 @@ export function createPhotoSelection({ photoPicker, storage, directory, appendPh
     async addPhotos(id, source) {
       await storage.write({ pickerDraftId: id });
       try {
-        const selection = source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(countFreeSlots(id));
+        const selection =
+          source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(countFreeSlots(id));
         const { uris, isDenied } = await selection;
         await importPhotos(id, uris);
         return { isDenied };

@@ -26,7 +26,9 @@ const LocalityChoice = ({ form, onChange }) => {
   }
   if (query.isPending) return <Text variant="caption">Finding the locality…</Text>;
   if (localities.length === 0) {
-    return <Notice tone="warning" icon="warning-outline" message="This pin is not near a town in India. Please move it." />;
+    return (
+      <Notice tone="warning" icon="warning-outline" message="This pin is not near a town in India. Please move it." />
+    );
   }
 
   return (

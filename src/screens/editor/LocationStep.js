@@ -38,8 +38,18 @@ const LocationStep = ({ form, errors, onChange }) => {
           <Field hint="Tap the map to put the pin on your building." error={errors.lat}>
             <View style={styles.chips}>
               <Chip title="Search" label="Search for the area" icon="search" onPress={() => setOpenDialog('search')} />
-              <Chip title={isLocating ? 'Locating…' : "I'm here"} label="I'm there now" icon="locate" onPress={handleLocate} />
-              <Chip title="Paste" label="Paste coordinates" icon="clipboard-outline" onPress={() => setOpenDialog('paste')} />
+              <Chip
+                title={isLocating ? 'Locating…' : "I'm here"}
+                label="I'm there now"
+                icon="locate"
+                onPress={handleLocate}
+              />
+              <Chip
+                title="Paste"
+                label="Paste coordinates"
+                icon="clipboard-outline"
+                onPress={() => setOpenDialog('paste')}
+              />
             </View>
             <Card isFlush>
               <PinMap point={point} onChange={(newPoint) => movePin(newPoint, form.localityId)} style={styles.map} />

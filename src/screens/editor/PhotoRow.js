@@ -51,7 +51,13 @@ const PhotoRow = ({ photo, index, photoCount, isUploadDeferred, onMove, onRemove
               disabled={index === 0}
               onPress={() => onMove(0)}
             />
-            <IconButton label={`Remove ${name}`} icon="trash-outline" variant="plain" color={colors.danger} onPress={onRemove} />
+            <IconButton
+              label={`Remove ${name}`}
+              icon="trash-outline"
+              variant="plain"
+              color={colors.danger}
+              onPress={onRemove}
+            />
           </View>
         </View>
       </View>

@@ -7,7 +7,11 @@ import { ownerSizes } from '../../theme/owner';
 function describeUpload({ isUploaded, error }, isDeferred) {
   if (isUploaded) return { title: 'Uploaded', icon: 'checkmark-circle', color: tones.success.text };
   if (error) return { title: 'Not uploaded', icon: 'close-circle', color: colors.danger };
-  return { title: isDeferred ? 'Uploads on save' : 'Waiting for network', icon: 'time-outline', color: tones.warning.text };
+  return {
+    title: isDeferred ? 'Uploads on save' : 'Waiting for network',
+    icon: 'time-outline',
+    color: tones.warning.text,
+  };
 }
 
 /** `isDeferred` is true in a published listing, whose photos wait for "Save changes". */
@@ -44,7 +48,13 @@ const UploadStatus = ({ upload, name, isDeferred }) => {
 };
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.md, paddingTop: spacing.sm },
+  status: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingTop: spacing.sm,
+  },
   track: {
     backgroundColor: colors.border,
     borderRadius: radius.pill,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useOpenTab from '../../hooks/useOpenTab';
 import { useAccount, useIsOnline } from '../../hooks/useRuntime';
 import { isConflict } from '../../runtime/drafts/draftRequests';
@@ -16,6 +17,7 @@ export default function useEditor(draft) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOnline = useIsOnline();
+  const { requestPermission } = useNotificationPermission();
   const inputErrors = findInputErrors(draft.form);
   const errors = { ...draft.fieldErrors, ...inputErrors };
   const isChanged = !isSameData(draft.form, getCommittedForm(draft));
@@ -47,7 +49,10 @@ export default function useEditor(draft) {
   // Callbacks that are passed to mutate do not run once the editor has closed.
   function publish() {
     publishing.mutate(draft.id, {
-      onSuccess: (listing) => navigation.replace('ListingPublished', { listing }),
+      onSuccess(listing) {
+        navigation.replace('ListingPublished', { listing });
+        requestPermission();
+      },
       onError: handleFailure,
     });
   }

@@ -94,8 +94,8 @@ const ListingStatsScreen = ({ navigation, route }) => {
           <CounterTiles counters={getTotals(stats, dayCount)} selectedCounter={counter} onSelect={setCounter} />
           <ChartCard daily={stats.daily} counter={counter} dayCount={dayCount} />
           <Text variant="caption">
-            A view counts once a day for each person. A contact is a tap on Call, Message or Navigate. A lead is a renter
-            who has messaged you. Your own visits are not counted.
+            A view counts once a day for each person. A contact is a tap on Call, Message or Navigate. A lead is a
+            renter who has messaged you. Your own visits are not counted.
           </Text>
         </ScrollContent>
       ) : (

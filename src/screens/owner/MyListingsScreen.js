@@ -51,7 +51,13 @@ const MyListingsScreen = ({ navigation, route }) => {
       <TabHeader
         title="My Listings"
         action={
-          <Button title="New listing" icon={isNarrow ? undefined : 'add'} variant="accent" isPill onPress={handleCreate} />
+          <Button
+            title="New listing"
+            icon={isNarrow ? undefined : 'add'}
+            variant="accent"
+            isPill
+            onPress={handleCreate}
+          />
         }
       />
       <SegmentTabs options={tabOptions} value={status} onChange={(value) => navigation.setParams({ status: value })} />

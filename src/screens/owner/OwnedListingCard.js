@@ -18,7 +18,8 @@ import useListingActions from './useListingActions';
 
 const DELETE_MESSAGES = {
   draft: 'The draft and its photos will be gone for good.',
-  published: 'It leaves the map for good, with its statistics. Your conversations stay. To hide it for a while, pause it.',
+  published:
+    'It leaves the map for good, with its statistics. Your conversations stay. To hide it for a while, pause it.',
 };
 
 /** `listing` and `stats` are the server's, and are absent for a draft that has changes on this device. */
@@ -38,7 +39,11 @@ const OwnedListingCard = ({ id, listing, stats, draft }) => {
 
   return (
     <Card isFlush role="group" aria-label={name}>
-      <Touchable label={`Open ${name}`} disabled={isDeleting} onPress={isDraft ? actions.openEditor : actions.openDetail}>
+      <Touchable
+        label={`Open ${name}`}
+        disabled={isDeleting}
+        onPress={isDraft ? actions.openEditor : actions.openDetail}
+      >
         <ListingOverview listing={shownListing}>
           <ListingBadges listing={listing} draft={draft} waitingType={actions.waitingType} />
         </ListingOverview>
@@ -63,7 +68,13 @@ const OwnedListingCard = ({ id, listing, stats, draft }) => {
             onPress={actions.runTransition}
           />
         )}
-        <CardAction title="Delete" icon="trash-outline" isDestructive disabled={isDeleting} onPress={() => setOpenSheet('delete')} />
+        <CardAction
+          title="Delete"
+          icon="trash-outline"
+          isDestructive
+          disabled={isDeleting}
+          onPress={() => setOpenSheet('delete')}
+        />
         {!isDraft && (
           <IconButton
             label="More actions"

@@ -4,7 +4,13 @@ import { groupDigits } from '../../utils/money';
 export const COUNTERS = [
   { field: 'views', dailyField: 'views', title: 'Views', noun: 'view', icon: 'eye-outline' },
   { field: 'saves', dailyField: 'saves', title: 'Saves', noun: 'save', icon: 'heart-outline' },
-  { field: 'contactAttempts', dailyField: 'contacts', title: 'Contacts', noun: 'contact attempt', icon: 'call-outline' },
+  {
+    field: 'contactAttempts',
+    dailyField: 'contacts',
+    title: 'Contacts',
+    noun: 'contact attempt',
+    icon: 'call-outline',
+  },
   { field: 'leads', dailyField: 'leads', title: 'Leads', noun: 'lead', icon: 'people-outline' },
 ];
 

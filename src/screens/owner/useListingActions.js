@@ -13,7 +13,9 @@ export default function useListingActions({ id, listing, draft }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOnline = useIsOnline();
-  const waitingType = useQueuedWrites(({ type, payload }) => type in ownerWrites && payload.listingId === id).at(-1)?.type;
+  const waitingType = useQueuedWrites(({ type, payload }) => type in ownerWrites && payload.listingId === id).at(
+    -1,
+  )?.type;
 
   // Offline, the button offers the action that follows the waiting one, so a Pause can be taken back.
   const waitingTransition = Object.values(TRANSITIONS).find(({ writeType }) => writeType === waitingType);

@@ -22,12 +22,18 @@ function addDeviceDrafts(tab, deviceDrafts) {
   return {
     ...tab,
     count: tab.count + deviceDrafts.filter(({ id, version }) => version === null && !serverIds.has(id)).length,
-    entries: [...deviceDrafts.map((draft) => ({ id: draft.id, draft })), ...tab.entries.filter(({ id }) => !deviceIds.has(id))],
+    entries: [
+      ...deviceDrafts.map((draft) => ({ id: draft.id, draft })),
+      ...tab.entries.filter(({ id }) => !deviceIds.has(id)),
+    ],
   };
 }
 
 function addDeviceEdits(tab, edits) {
-  return { ...tab, entries: tab.entries.map((entry) => ({ ...entry, draft: edits.find(({ id }) => id === entry.id) })) };
+  return {
+    ...tab,
+    entries: tab.entries.map((entry) => ({ ...entry, draft: edits.find(({ id }) => id === entry.id) })),
+  };
 }
 
 /**
