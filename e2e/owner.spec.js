@@ -42,7 +42,11 @@ test("acceptance 3: a deposit over 12 months' rent blocks publishing", async ({ 
   expect((await owner.callApi('GET', `/listings/${draft.id}`)).status).toBe('draft');
 });
 
-test('acceptance 4: a flat published in the editor is a ₹20k pin for another account', async ({ phone, secondPhone, api }) => {
+test('acceptance 4: a flat published in the editor is a ₹20k pin for another account', async ({
+  phone,
+  secondPhone,
+  api,
+}) => {
   await phone.signInAsOwner(await api.createUser('Meera'));
   await phone.pressButton('New listing');
   await fillBasics(phone);
@@ -65,7 +69,11 @@ test('acceptance 4: a flat published in the editor is a ₹20k pin for another a
   await expect(getPin(secondPhone, '₹20k')).toBeVisible();
 });
 
-test('acceptance 6: Pause hides a listing, and Resume keeps its remaining days', async ({ phone, secondPhone, api }) => {
+test('acceptance 6: Pause hides a listing, and Resume keeps its remaining days', async ({
+  phone,
+  secondPhone,
+  api,
+}) => {
   const owner = await api.createUser('Meera');
   await api.setListingExpiry(await owner.publishListing(), addDays(11.5));
   await phone.signInAsOwner(owner);

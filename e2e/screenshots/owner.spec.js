@@ -1,5 +1,12 @@
 const { chooseOption, choosePhotos, fillBasics, searchLocality } = require('../support/editor');
-const { test, expect, failRequests, stallRequests, LONGEST_NAME, SEEDED_OWNER } = require('../support/screenshotFixtures');
+const {
+  test,
+  expect,
+  failRequests,
+  stallRequests,
+  LONGEST_NAME,
+  SEEDED_OWNER,
+} = require('../support/screenshotFixtures');
 
 const STATS_PATH = /\/stats$/;
 
@@ -70,7 +77,13 @@ test('My Listings while loading, failing, offline and empty', async ({ phone, ap
 test('the longest listing, its statistics and its edits', async ({ phone, api, capture }) => {
   const owner = await api.createUser(LONGEST_NAME);
   const mysuru = { lat: 12.2958, lng: 76.6394 };
-  await owner.publishListing({ type: 'shared_room', occupantGender: 'women', rent: 1000000, buildingName: LONGEST_NAME, ...mysuru });
+  await owner.publishListing({
+    type: 'shared_room',
+    occupantGender: 'women',
+    rent: 1000000,
+    buildingName: LONGEST_NAME,
+    ...mysuru,
+  });
   await phone.signInAsOwner(owner);
   await expect(phone.getButton('Pause')).toBeVisible();
   await capture('my-listings-longest');

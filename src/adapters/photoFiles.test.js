@@ -4,7 +4,10 @@ import photoFiles from './photoFiles';
 
 const mockStoredUris = new Set();
 
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-file-system', () => {
   class Entry {
     constructor(...parts) {

@@ -31,9 +31,12 @@ test('south and west are negative', () => {
   expect(parseCoordinates('33.9 S, 70.6 W').point).toEqual({ lat: -33.9, lng: -70.6 });
 });
 
-test.each(['', '12.91', 'HSR Layout', '12,91, 77,63', '120.5, 277.1', '12.91, 77.63, 15'])('%j shows the format', (text) => {
-  expect(parseCoordinates(text).error).toContain('like 12.9116, 77.6389');
-});
+test.each(['', '12.91', 'HSR Layout', '12,91, 77,63', '120.5, 277.1', '12.91, 77.63, 15'])(
+  '%j shows the format',
+  (text) => {
+    expect(parseCoordinates(text).error).toContain('like 12.9116, 77.6389');
+  },
+);
 
 test('a short link says that it holds no coordinates', () => {
   expect(parseCoordinates('https://maps.app.goo.gl/AbC123').error).toContain('no coordinates');

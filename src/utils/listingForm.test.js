@@ -4,7 +4,12 @@ import { buildForm, buildInput, dropOutdatedErrors, findInputErrors } from './li
 const fillForm = (fields) => ({ ...buildForm({}), ...fields });
 
 test('a listing goes through the form unchanged', () => {
-  const listing = buildOwnedListing({ deposit: 0, areaSquareFeet: 1200, buildingName: 'Palm Court', petsAllowed: false });
+  const listing = buildOwnedListing({
+    deposit: 0,
+    areaSquareFeet: 1200,
+    buildingName: 'Palm Court',
+    petsAllowed: false,
+  });
 
   const { contactPhone, ...input } = buildInput(buildForm(listing), {});
 

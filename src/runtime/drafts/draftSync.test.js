@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { ErrorResponse } from '../../testing/fakeServer';
-import { LISTING_ID, openOwnerDevice, SAVE_ROUTE, waitForRequests, waitForRetries } from '../../testing/openOwnerDevice';
+import {
+  LISTING_ID,
+  openOwnerDevice,
+  SAVE_ROUTE,
+  waitForRequests,
+  waitForRetries,
+} from '../../testing/openOwnerDevice';
 import { buildFieldRefusal, buildOwnedListing } from '../../testing/ownerServer';
 import { TEST_USER } from '../../testing/testRuntime';
 
@@ -183,14 +189,17 @@ describe('a late draft sync', () => {
     return device;
   }
 
-  test.each(['draft', 'active', 'removed'])('leaves a newer %s listing as it is, and keeps both texts', async (status) => {
-    const device = await syncAfterRemoteChange({ status });
+  test.each(['draft', 'active', 'removed'])(
+    'leaves a newer %s listing as it is, and keeps both texts',
+    async (status) => {
+      const device = await syncAfterRemoteChange({ status });
 
-    expect(listStored(device, 'status', 'description')).toEqual([
-      [status, 'From the other phone'],
-      ['draft', 'From this phone'],
-    ]);
-  });
+      expect(listStored(device, 'status', 'description')).toEqual([
+        [status, 'From the other phone'],
+        ['draft', 'From this phone'],
+      ]);
+    },
+  );
 
   test('tells the owner of the conflict', async () => {
     const device = await syncAfterRemoteChange();

@@ -61,7 +61,12 @@ describe('the steps', () => {
     for (const choice of ['PG', 'Women', 'Twin sharing', 'Included']) await app.press(choice, 'radio');
 
     expect(screen.queryByText('Bedrooms')).toBeNull();
-    expect(await saveDraft(app)).toMatchObject({ type: 'pg', occupantGender: 'women', sharingCount: 2, mealsIncluded: true });
+    expect(await saveDraft(app)).toMatchObject({
+      type: 'pg',
+      occupantGender: 'women',
+      sharingCount: 2,
+      mealsIncluded: true,
+    });
   });
 
   test('1 RK is one bedroom with isRoomKitchen', async () => {

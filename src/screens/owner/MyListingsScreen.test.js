@@ -92,7 +92,9 @@ test('a device-only draft counts in its tab, with no list loaded', async () => {
 test('the next page loads at the end of the list', async () => {
   const buildPage = (listing, nextCursor) => ({ listings: [{ listing, stats: NO_STATS }], counts: {}, nextCursor });
   const listPage = ({ params }) =>
-    params.cursor ? buildPage(buildOwnedListing({ id: 'listing-2', type: 'villa' })) : buildPage(buildOwnedListing(), 'next');
+    params.cursor
+      ? buildPage(buildOwnedListing({ id: 'listing-2', type: 'villa' }))
+      : buildPage(buildOwnedListing(), 'next');
   const app = await openListings();
   app.server.routes['GET /me/listings'] = listPage;
   await act(() => app.runtime.session.getAccount().refreshQueries('ownedListings'));
