@@ -28,4 +28,6 @@ module.exports = defineConfig([
     files: ['*.config.js', 'dev/*.mjs', 'dev/preview/*.config.js', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be an object pattern.
+  { files: ['e2e/support/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);
