@@ -52,7 +52,7 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, color: colors.body },
   strong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 21, color: colors.heading },
   label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20, color: colors.heading },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, color: colors.secondary },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0, color: colors.secondary },
   overline: {
     fontFamily: fonts.semibold,
     fontSize: 13,

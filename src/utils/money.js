@@ -1,7 +1,11 @@
 import { convertIndicDigits } from './text';
 
 const THOUSAND = 1000;
-const LAKH = 100000;
+const SHORT_UNITS = [
+  { unit: 10000000, suffix: 'Cr' },
+  { unit: 100000, suffix: 'L' },
+  { unit: THOUSAND, suffix: 'k' },
+];
 const MAX_AMOUNT = 999999999;
 
 const CURRENCY_MARKS = /^(₹|rs\.?|inr)|(\/-|\/=|rupees?|rs\.?|₹)$/g;
@@ -20,7 +24,7 @@ export function formatRupees(amount) {
 /** The pin form, truncated to one decimal: ₹500, ₹18.5k, ₹1.2L. */
 export function formatShortRupees(amount) {
   if (amount < THOUSAND) return `₹${amount}`;
-  const [unit, suffix] = amount < LAKH ? [THOUSAND, 'k'] : [LAKH, 'L'];
+  const { unit, suffix } = SHORT_UNITS.find((shortUnit) => amount >= shortUnit.unit);
   return `₹${Math.floor(amount / (unit / 10)) / 10}${suffix}`;
 }
 

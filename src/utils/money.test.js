@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatRupees, formatShortRupees, parseAmount } from './money';
 
@@ -22,6 +22,7 @@ test.each([
   [100000, '₹1L'],
   [125000, '₹1.2L'],
   [1000000, '₹10L'],
+  [12000000, '₹1.2Cr'],
 ])('formatShortRupees truncates %d to one decimal', (amount, expected) => {
   expect(formatShortRupees(amount)).toBe(expected);
 });

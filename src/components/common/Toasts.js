@@ -26,10 +26,16 @@ const TOAST_CONFIG = {
 /** Shows the toasts of utils/feedback.js, above the tab bar or the footer. */
 const Toasts = () => {
   const bottomOffset = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xxl;
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+    </View>
+  );
 };
 
 const styles = StyleSheet.create({
+  // A hidden toast waits below the screen's edge.
+  layer: { overflow: 'hidden', pointerEvents: 'none' },
   toast: {
     alignItems: 'center',
     backgroundColor: colors.panel,
