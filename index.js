@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import registerBackgroundTask from './src/adapters/backgroundTask';
 import createConnectivity from './src/adapters/connectivity';
 import DatePicker from './src/adapters/DatePicker';
 import keychain from './src/adapters/keychain';
@@ -11,6 +12,7 @@ import photoFiles from './src/adapters/photoFiles';
 import photoPicker from './src/adapters/photoPicker';
 import App from './src/App';
 import createRuntime from './src/runtime/createRuntime';
+import { deliverMissedNotifications } from './src/runtime/messaging/notificationDelivery';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the server address when the bundle is built');
@@ -28,6 +30,11 @@ const runtimePromise = createRuntime({
     photoFiles,
     photoPicker,
   },
+});
+
+registerBackgroundTask(async () => {
+  const { session } = await runtimePromise;
+  await deliverMissedNotifications(session.getAccount());
 });
 
 registerRootComponent(() => <App runtimePromise={runtimePromise} />);

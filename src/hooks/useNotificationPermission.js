@@ -1,3 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useRuntime } from './useRuntime';
+
+const QUERY_KEY = ['notificationPermission'];
+
+/**
+ * The phone's notification permission, read again on each return from the settings app. `requestPermission` prompts
+ * only while `canRequest` is true, and resolves to whether notifications are allowed.
+ */
 export default function useNotificationPermission() {
-  return { isDenied: false, requestPermission: async () => true };
+  const { adapters, queryClient } = useRuntime();
+  const { notifications } = adapters;
+  const { data: permission } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: notifications.getPermission,
+    networkMode: 'always',
+  });
+
+  const requestPermission = useCallback(async () => {
+    const currentPermission = await notifications.getPermission();
+    const answer = currentPermission === 'undetermined' ? await notifications.requestPermission() : currentPermission;
+    queryClient.setQueryData(QUERY_KEY, answer);
+    return answer === 'granted';
+  }, [notifications, queryClient]);
+
+  return { isDenied: permission === 'denied', canRequest: permission === 'undetermined', requestPermission };
 }

@@ -1,4 +1,6 @@
 import createServices from '../services';
+import { openComposerStore } from '../stores/composerStore';
+import { openNotificationStore } from '../stores/notificationStore';
 import { openDrafts } from './drafts';
 import { startLiveUpdates } from './liveUpdates';
 import { openWriteQueue } from './writeQueue';
@@ -18,11 +20,17 @@ export async function openAccount(environment, { userId, token, setUser, onUnaut
     setUser,
     onUnauthenticated,
     buildQueryKey,
+    /** True after sign-out, when a late response must store nothing. */
+    isStopped: false,
+    /** The thread on screen, whose messages need no notification. */
+    openConversationId: null,
     services: createServices({ apiUrl, token, onUnauthenticated, onUnreachable: network.reportUnreachable }),
     refreshQueries: (...parts) => queryClient.invalidateQueries({ queryKey: buildQueryKey(...parts) }),
   };
   account.writeQueue = await openWriteQueue(account, writeTypes);
   account.drafts = await openDrafts(account);
+  account.composerStore = await openComposerStore(userId);
+  account.notificationStore = await openNotificationStore(userId);
   return account;
 }
 
@@ -31,6 +39,7 @@ export function startAccount(account) {
   const stopFunctions = [account.writeQueue.start()];
   if (account.userId) stopFunctions.push(account.drafts.start(), startLiveUpdates(account));
   return () => {
+    account.isStopped = true;
     stopFunctions.forEach((stop) => stop());
     account.queryClient.removeQueries({ queryKey: account.buildQueryKey() });
   };

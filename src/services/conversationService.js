@@ -9,8 +9,8 @@ export default function createConversationService(client) {
     /** @returns {Promise<Schemas['Conversation']>} */
     startConversation: (listingId, message) => client.post('/conversations', { listingId, message }),
     /** @returns {Promise<Schemas['MessagePage']>} */
-    listMessages: (conversationId, { before, after }) =>
-      client.get(`/conversations/${conversationId}/messages`, { params: { before, after } }),
+    listMessages: (conversationId, before) =>
+      client.get(`/conversations/${conversationId}/messages`, { params: { before } }),
     /** @returns {Promise<Schemas['Message']>} */
     sendMessage: (conversationId, message) => client.post(`/conversations/${conversationId}/messages`, message),
     markRead: (conversationId, sequence) => client.post(`/conversations/${conversationId}/read`, { sequence }),

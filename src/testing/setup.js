@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { installFakeAppState } from './fakeAppState';
+import { installFakeSocket } from './fakeSocket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,6 +15,8 @@ configure({ asyncUtilTimeout: 20000 });
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  installFakeAppState();
+  installFakeSocket();
   await AsyncStorage.clear();
 });
 
