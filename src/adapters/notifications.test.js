@@ -17,8 +17,6 @@ jest.mock('expo-notifications', () => ({
 
 const [foregroundHandler] = Notifications.setNotificationHandler.mock.calls[0];
 
-beforeEach(() => jest.resetAllMocks());
-
 test('a notification appears while the app is in the foreground', async () => {
   expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
 });

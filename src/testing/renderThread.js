@@ -12,7 +12,11 @@ export function advanceTime(durationMs) {
 /** Renders the app signed in, with one conversation on the server. Other options are createFakeThread's. */
 export async function renderInbox({ routes, notifications = createFakeNotifications(), ...threadOptions } = {}) {
   const thread = createFakeThread(threadOptions);
-  const app = await renderApp({ user: TEST_USER, routes: { ...thread.routes, ...routes }, adapters: { notifications } });
+  const app = await renderApp({
+    user: TEST_USER,
+    routes: { ...thread.routes, ...routes },
+    adapters: { notifications },
+  });
   await app.press(/^Inbox/, 'tab');
 
   async function sendMessage(text) {
@@ -33,7 +37,9 @@ export async function renderThread(options) {
 /** renderInbox, with the thread opened from the listing's Message button. By default it has no messages. */
 export async function renderListingThread(options) {
   const app = await renderInbox({ messages: [], ...options });
-  await act(async () => app.notifications.tap({ userId: TEST_USER.id, target: { screen: 'listing', id: 'listing-1' } }));
+  await act(async () =>
+    app.notifications.tap({ userId: TEST_USER.id, target: { screen: 'listing', id: 'listing-1' } }),
+  );
   await app.press('Message');
   await advanceTime(0);
   return app;

@@ -25,7 +25,10 @@ function updatePageItems(account, key, itemsField, updateItem) {
   account.queryClient.setQueriesData(
     { queryKey: account.buildQueryKey(...key) },
     (data) =>
-      data && { ...data, pages: data.pages.map((page) => ({ ...page, [itemsField]: page[itemsField].map(updateItem) })) },
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, [itemsField]: page[itemsField].map(updateItem) })),
+      },
   );
 }
 

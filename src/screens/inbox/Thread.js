@@ -29,7 +29,8 @@ const Thread = ({ conversation, isResolving }) => {
       return <MessageList ref={listRef} messages={messages} history={history} userRole={userRole} canSend={isOpen} />;
     }
     if (isResolving) return <Skeleton layout="text" count={2} />;
-    if (!history.isLoaded) return <QueryFallback query={history.query} subject="these messages" skeletonLayout="text" />;
+    if (!history.isLoaded)
+      return <QueryFallback query={history.query} subject="these messages" skeletonLayout="text" />;
     return <NewThread canSend={isOpen} onSend={handleSend} />;
   };
 

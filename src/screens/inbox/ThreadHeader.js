@@ -16,7 +16,9 @@ const ThreadHeader = ({ conversation, userRole }) => {
       <ScreenHeader
         title={conversation.counterpartName}
         action={
-          hasOptions && <IconButton label="Options" icon="ellipsis-horizontal" onPress={() => setAreOptionsOpen(true)} />
+          hasOptions && (
+            <IconButton label="Options" icon="ellipsis-horizontal" onPress={() => setAreOptionsOpen(true)} />
+          )
         }
       />
       {conversation.listing && <ThreadListing conversation={conversation} userRole={userRole} />}

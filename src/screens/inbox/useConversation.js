@@ -21,14 +21,16 @@ function useNewConversation(listingId, writes, enabled) {
   const query = useListing(listingId, { enabled });
   const listing = query.data;
   const isRemoved = query.error?.status === 404;
-  const queuedPayload = writes.find(({ payload }) => payload.listing && payload.listing.id === listingId)?.payload;
+  const queuedPayload = writes.find(({ payload }) => payload.listing?.id === listingId)?.payload;
 
   const conversation = useMemo(() => {
     const source = listing ? { listing, ownerName: listing.ownerName } : queuedPayload;
     if (!source) return undefined;
     const newConversation = buildNewConversation(userId, source);
     if (source.listing.ownerId === userId) return { ...newConversation, state: 'own_listing' };
-    return isRemoved ? { ...newConversation, state: 'listing_unavailable', isListingAvailable: false } : newConversation;
+    return isRemoved
+      ? { ...newConversation, state: 'listing_unavailable', isListingAvailable: false }
+      : newConversation;
   }, [isRemoved, listing, queuedPayload, userId]);
   return { query, conversation };
 }
@@ -37,7 +39,7 @@ function useNewConversation(listingId, writes, enabled) {
  * The conversation of a Thread route, with its queued changes. While it is undefined, `query` says why.
  * `isResolving` is true while an existing thread about the listing may yet be found.
  */
-export default function useConversation({ conversationId, listingId }) {
+export default function useConversation({ conversationId, listingId = null }) {
   const account = useAccount();
   const { userId } = account;
   const writes = useQueuedWrites(isConversationWrite);
@@ -52,8 +54,10 @@ export default function useConversation({ conversationId, listingId }) {
 
   const existingConversation =
     query.data ??
-    inbox.items.find((item) => (conversationId ? item.id === conversationId : getThreadKey(item, userId) === listingId));
-  const isNew = Boolean(listingId) && !existingConversation;
+    inbox.items.find((item) =>
+      conversationId ? item.id === conversationId : getThreadKey(item, userId) === listingId,
+    );
+  const isNew = listingId !== null && !existingConversation;
   const newThread = useNewConversation(listingId, writes, isNew);
   const conversation = existingConversation ?? newThread.conversation;
   const isInboxComplete = inbox.query.data !== undefined && !inbox.query.hasNextPage;

@@ -18,7 +18,9 @@ const LeadsScreen = ({ navigation, route }) => {
   return (
     <Screen hasDarkTop>
       <TabHeader title="Leads" />
-      {listings.items.length > 0 && <ListingFilter listings={listings} listingId={listingId} onSelect={selectListing} />}
+      {listings.items.length > 0 && (
+        <ListingFilter listings={listings} listingId={listingId} onSelect={selectListing} />
+      )}
       <QueryList
         key={listingId}
         query={query}

@@ -36,7 +36,9 @@ async function renderLeads(routes) {
       'GET /leads': ({ params: { listingId } }) => ({
         leads: listLeads().filter(({ listing }) => !listingId || listing.id === listingId),
       }),
-      'GET /leads/listings': { listings: listLeads().map(({ listing }) => ({ listing, leadCount: 1, newLeadCount: 1 })) },
+      'GET /leads/listings': {
+        listings: listLeads().map(({ listing }) => ({ listing, leadCount: 1, newLeadCount: 1 })),
+      },
       ...routes,
     },
   });

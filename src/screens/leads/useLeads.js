@@ -3,10 +3,8 @@ import useQueuedWrites from '../../hooks/useQueuedWrites';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 
 function useLeadPages(listingId) {
-  return useAccountPages(
-    ['leads', 'list', listingId ?? 'all'],
-    'leads',
-    (services, cursor) => services.conversations.listLeads({ listingId, cursor }),
+  return useAccountPages(['leads', 'list', listingId ?? 'all'], 'leads', (services, cursor) =>
+    services.conversations.listLeads({ listingId, cursor }),
   );
 }
 
