@@ -674,6 +674,7 @@ paths:
       operationId: updateLeadStatus
       tags: [conversations]
       summary: Set the lead status, as the owner
+      description: The renter gets a 403.
       requestBody:
         required: true
         content:
@@ -694,6 +695,7 @@ paths:
       operationId: listMessages
       tags: [conversations]
       summary: List up to 50 messages in ascending sequence
+      description: Giving both `before` and `after` is a 400.
       parameters:
         - name: before
           in: query

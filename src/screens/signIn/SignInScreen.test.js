@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ErrorResponse } from '../../testing/fakeServer';
 import renderApp from '../../testing/renderApp';
@@ -16,7 +16,8 @@ async function openCodeStep(routes) {
 test('a code pasted with spaces submits itself', async () => {
   const app = await openCodeStep({ 'POST /auth/verify': { token: 'token', user: TEST_USER } });
 
-  await app.type('6-digit code', '012 345');
+  // userEvent.paste would go on to blur the field, which is gone by then.
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '012 345');
 
   expect(await screen.findByText(TEST_USER.displayName)).toBeVisible();
   expect(app.server.listRequests('POST /auth/verify')[0].body.code).toBe('012345');
