@@ -49,7 +49,7 @@ func enqueueDueAlerts(ctx context.Context, tx pgx.Tx, now time.Time) (hasMore bo
 		SELECT ARRAY(
 			SELECT id FROM saved_searches
 			WHERE id = ANY (ARRAY(SELECT saved_search_id FROM pending_matches WHERE due_at <= $1 ORDER BY due_at LIMIT $2))
-			FOR NO KEY UPDATE)`, now, dueMatchBatchSize).Scan(&searchIDs)
+			FOR NO KEY UPDATE)`, database.PlanEachCall, now, dueMatchBatchSize).Scan(&searchIDs)
 	if err != nil {
 		return false, fmt.Errorf("lock due searches: %w", err)
 	}
@@ -57,7 +57,7 @@ func enqueueDueAlerts(ctx context.Context, tx pgx.Tx, now time.Time) (hasMore bo
 		return false, nil
 	}
 
-	alerts, err := database.QueryAll[dueAlert](ctx, tx, takeDueAlertsQuery, searchIDs, now)
+	alerts, err := database.QueryAll[dueAlert](ctx, tx, takeDueAlertsQuery, database.PlanEachCall, searchIDs, now)
 	if err != nil {
 		return false, fmt.Errorf("take due alerts: %w", err)
 	}

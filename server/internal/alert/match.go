@@ -6,6 +6,8 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+
+	"thikana/server/internal/database"
 )
 
 // activationBatchSize is small because one listing can match thousands of searches.
@@ -37,7 +39,8 @@ var matchQuery = `
 // matchActivations turns the oldest activations into pending matches.
 func matchActivations(ctx context.Context, tx pgx.Tx, now time.Time) (hasMore bool, err error) {
 	var activationCount int
-	if err := tx.QueryRow(ctx, matchQuery, activationBatchSize, now, alertInterval).Scan(&activationCount); err != nil {
+	err = tx.QueryRow(ctx, matchQuery, database.PlanEachCall, activationBatchSize, now, alertInterval).Scan(&activationCount)
+	if err != nil {
 		return false, fmt.Errorf("match activations: %w", err)
 	}
 	return activationCount == activationBatchSize, nil

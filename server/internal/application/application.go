@@ -105,7 +105,7 @@ func buildServices(config config.Config, dependencies Dependencies) (httpapi.Ser
 		Moderation:    moderation.NewService(pool, clock),
 		Notifications: notification.NewService(pool, clock, dependencies.PushGateway),
 		Photos:        photo.NewService(pool, clock, photoStorage),
-		Search:        search.NewService(pool, clock, gazetteer),
+		Search:        search.NewService(pool, gazetteer),
 		Sockets:       realtime.NewHub(pool),
 		Statistics:    statistics.NewService(pool, clock),
 		Tiles:         tiles,

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"golang.org/x/sync/errgroup"
 
 	"thikana/server/api"
@@ -23,10 +22,6 @@ const (
 	firstRetryDelay    = 5 * time.Second
 	maxBackoffExponent = 9
 )
-
-// planEachRun avoids a prepared statement. The table can grow a thousandfold in a second, and a plan
-// cached while it was small would scan all of it until the next ANALYZE.
-const planEachRun = pgx.QueryExecModeCacheDescribe
 
 // delivery is an outbox row and the outcome of its attempt.
 type delivery struct {
@@ -46,7 +41,7 @@ func (s *Service) DeliverNotifications(ctx context.Context) error {
 			SELECT id, user_id, title, body, target, created_at, next_attempt_at, `+isPermittedSQL+` AS is_permitted
 			FROM notifications WHERE next_attempt_at <= $1 AND (next_attempt_at, id) > ($2, $3)
 			ORDER BY next_attempt_at, id LIMIT $4`,
-			planEachRun, s.clock.Now(), previous.NextAttemptAt, previous.ID, deliveryBatchSize)
+			database.PlanEachCall, s.clock.Now(), previous.NextAttemptAt, previous.ID, deliveryBatchSize)
 		if err != nil {
 			return fmt.Errorf("read notification outbox: %w", err)
 		}
@@ -104,7 +99,7 @@ func (s *Service) recordAttempts(ctx context.Context, deliveries []delivery) err
 			next_attempt_at = CASE WHEN id = ANY($2) THEN $3::timestamptz + $4::interval * 2 ^ least(failure_count, $5) END,
 			failure_count = failure_count + CASE WHEN id = ANY($2) THEN 1 ELSE 0 END
 		WHERE id = ANY(ARRAY(SELECT id FROM notifications WHERE id = ANY($1) ORDER BY id FOR UPDATE))`,
-		planEachRun, attemptedIDs, failedIDs, s.clock.Now(), firstRetryDelay, maxBackoffExponent)
+		database.PlanEachCall, attemptedIDs, failedIDs, s.clock.Now(), firstRetryDelay, maxBackoffExponent)
 	if err != nil {
 		return fmt.Errorf("record delivery attempts: %w", err)
 	}

@@ -54,7 +54,7 @@ func (s *Service) CompareLocalities(ctx context.Context, params api.CompareLocal
 
 	arguments := buildSimilarHomeArguments(params.Type, params.Bedrooms, isTrue(params.IsRoomKitchen), params.SharingCount)
 	arguments["locality_ids"], arguments["row_count"] = localityIDs, 1+maxNeighborCount
-	rows, err := database.QueryAll[api.LocalityRents](ctx, s.pool, compareQuery, planEachCall, arguments)
+	rows, err := database.QueryAll[api.LocalityRents](ctx, s.pool, compareQuery, database.PlanEachCall, arguments)
 	if err != nil {
 		return api.LocalityComparison{}, fmt.Errorf("read locality rents: %w", err)
 	}

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"thikana/server/api"
+	"thikana/server/internal/database"
 )
 
 const histogramSampleSize = 2000
@@ -30,7 +31,7 @@ func (s *Service) GetRentHistogram(ctx context.Context, bbox api.BoundingBox, fi
 
 	var rents []int
 	var medianRent *int
-	if err := s.pool.QueryRow(ctx, histogramQuery, planEachCall, criteria).Scan(&rents, &medianRent); err != nil {
+	if err := s.pool.QueryRow(ctx, histogramQuery, database.PlanEachCall, criteria).Scan(&rents, &medianRent); err != nil {
 		return api.RentHistogram{}, fmt.Errorf("read rents: %w", err)
 	}
 	return api.RentHistogram{Buckets: buildBuckets(rents), MedianRent: medianRent}, nil

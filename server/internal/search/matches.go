@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"thikana/server/api"
+	"thikana/server/internal/database"
 )
 
 const maxCountedMatches = 1000
@@ -28,7 +29,7 @@ func (s *Service) CountListings(ctx context.Context, bbox api.BoundingBox, filte
 		return api.ListingCount{}, err
 	}
 	var matchCount int
-	if err := s.pool.QueryRow(ctx, countQuery, planEachCall, criteria).Scan(&matchCount); err != nil {
+	if err := s.pool.QueryRow(ctx, countQuery, database.PlanEachCall, criteria).Scan(&matchCount); err != nil {
 		return api.ListingCount{}, fmt.Errorf("count matches: %w", err)
 	}
 	return api.ListingCount{Count: min(matchCount, maxCountedMatches), HasMore: matchCount > maxCountedMatches}, nil

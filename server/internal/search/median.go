@@ -33,7 +33,7 @@ func FindSimilarMedianRent(ctx context.Context, querier database.Querier, listin
 	err := querier.QueryRow(ctx, `
 		SELECT `+medianRentExpression+` FROM listings
 		WHERE locality_id = @locality_id AND id <> @listing_id AND `+similarHomePredicate,
-		planEachCall, arguments).Scan(&medianRent)
+		database.PlanEachCall, arguments).Scan(&medianRent)
 	if err != nil {
 		return nil, fmt.Errorf("read median rent of similar homes: %w", err)
 	}

@@ -31,7 +31,7 @@ func LoadResult(ctx context.Context, querier database.Querier, idQuery string, c
 	rows, err := querier.Query(ctx, `
 		SELECT `+listing.SummaryColumns+` FROM listings l
 		WHERE l.id = ANY (ARRAY(`+idQuery+`))
-		ORDER BY l.published_at DESC, l.id DESC`, planEachCall, criteria)
+		ORDER BY l.published_at DESC, l.id DESC`, database.PlanEachCall, criteria)
 	if err != nil {
 		return api.SearchResult{}, fmt.Errorf("query matches: %w", err)
 	}

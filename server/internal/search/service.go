@@ -1,17 +1,12 @@
-// Package search answers the map query and the rent summaries.
+// Package search answers the map query and the rent summaries. Its queries are planned on each call,
+// so that PostgreSQL drops the absent filters and chooses an index by the area and the filters given.
 package search
 
 import (
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"thikana/server/internal/clock"
 	"thikana/server/internal/geocode"
 )
-
-// planEachCall is a query's first argument. A prepared statement would switch to a generic plan,
-// which can neither drop the absent filters nor choose an index by the size of the area.
-const planEachCall = pgx.QueryExecModeCacheDescribe
 
 // Service holds the package's rules and their SQL.
 type Service struct {
@@ -20,6 +15,6 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, _ clock.Clock, gazetteer *geocode.Gazetteer) *Service {
+func NewService(pool *pgxpool.Pool, gazetteer *geocode.Gazetteer) *Service {
 	return &Service{pool: pool, gazetteer: gazetteer}
 }
