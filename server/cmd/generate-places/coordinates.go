@@ -14,17 +14,71 @@ const (
 	maxDistrictDistanceMeters = 150_000
 	maxBranchDistanceMeters   = 20_000
 	maxOfficeDistanceMeters   = 8_000
+	// sortingDistrictLength is the number of leading digits that the PIN codes of one city share.
+	sortingDistrictLength = 3
+	// minMetroShare is the share of its PIN codes that lie among curated places when a sorting district is a metro.
+	minMetroShare = 0.7
 )
 
-// repairCoordinates moves each office with a missing or implausible coordinate to its PIN code's medoid, and drops
-// the offices of a PIN code that has none. It also returns the medoids by PIN code.
-func repairCoordinates(offices []postOffice) ([]postOffice, map[string]geocode.Point) {
-	for index, office := range offices {
-		if isInsideBounds(geocode.Point{Lat: office.Lng, Lng: office.Lat}) {
-			offices[index].Lat, offices[index].Lng = office.Lng, office.Lat
+// misplacedOffices are known to be wrong although their coordinates pass every check. The keys are PIN and name.
+var misplacedOffices = map[[2]string]bool{
+	{"302046", "Bhanpur kalan S.O"}:                true,
+	{"221311", "Rajatalab SO"}:                     true,
+	{"302037", "Mahindra World City S.O (Jaipur)"}: true,
+}
+
+// clearImplausibleCoordinates undoes swapped coordinates, and zeroes those outside the office's state.
+func clearImplausibleCoordinates(offices []postOffice, territory *territory) {
+	for index := range offices {
+		office := &offices[index]
+		// In India every longitude is greater than every latitude.
+		if office.Lat > office.Lng {
+			office.Lat, office.Lng = office.Lng, office.Lat
+		}
+		if misplacedOffices[[2]string{office.PIN, office.Name}] || !territory.isPlausible(office.getPoint(), office.State) {
+			office.Lat, office.Lng = 0, 0
 		}
 	}
-	pinCenters := findPINCenters(offices)
+}
+
+// correctPINCenters trusts the curated rows over India Post. A PIN code that is far from all of its rows moves to
+// their medoid, and one of a metro that is far from every row is deleted.
+func correctPINCenters(pinCenters map[string]geocode.Point, rows []curatedRow) {
+	var curatedPoints geocode.PointIndex
+	pointsByPIN := map[string][]geocode.Point{}
+	for index, row := range rows {
+		curatedPoints.Add(index, row.GetPoint())
+		pointsByPIN[row.pin] = append(pointsByPIN[row.pin], row.GetPoint())
+	}
+	for pin, medoid := range findMedoids(pointsByPIN) {
+		isNear := func(point geocode.Point) bool {
+			return geocode.MeasureDistance(point, pinCenters[pin]) <= maxPINDistanceMeters
+		}
+		if pin != "" && !slices.ContainsFunc(pointsByPIN[pin], isNear) {
+			pinCenters[pin] = medoid
+		}
+	}
+
+	pinCounts, remotePINs := map[string]int{}, map[string][]string{}
+	for pin, center := range pinCenters {
+		district := pin[:sortingDistrictLength]
+		pinCounts[district]++
+		if len(curatedPoints.FindWithin(center, maxOfficeDistanceMeters)) == 0 {
+			remotePINs[district] = append(remotePINs[district], pin)
+		}
+	}
+	for district, pins := range remotePINs {
+		if 1-float64(len(pins))/float64(pinCounts[district]) >= minMetroShare {
+			for _, pin := range pins {
+				delete(pinCenters, pin)
+			}
+		}
+	}
+}
+
+// repairCoordinates moves each office that is far from its PIN code's centre to that centre, and drops the offices
+// of a PIN code that has none.
+func repairCoordinates(offices []postOffice, pinCenters map[string]geocode.Point) []postOffice {
 	var repaired []postOffice
 	for _, office := range offices {
 		center, isFound := pinCenters[office.PIN]
@@ -40,14 +94,15 @@ func repairCoordinates(offices []postOffice) ([]postOffice, map[string]geocode.P
 		}
 		repaired = append(repaired, office)
 	}
-	return repaired, pinCenters
+	return repaired
 }
 
+// findPINCenters returns the medoid of each PIN code, using shared points only where it has no others.
 func findPINCenters(offices []postOffice) map[string]geocode.Point {
 	sharingCounts := map[geocode.Point]int{}
 	pointsByDistrict := map[string][]geocode.Point{}
 	for _, office := range offices {
-		if point := office.getPoint(); isInsideBounds(point) {
+		if point := office.getPoint(); office.hasCoordinate() {
 			sharingCounts[point]++
 			pointsByDistrict[office.State+office.District] = append(pointsByDistrict[office.State+office.District], point)
 		}
@@ -58,7 +113,7 @@ func findPINCenters(offices []postOffice) map[string]geocode.Point {
 	for _, office := range offices {
 		point := office.getPoint()
 		switch {
-		case !isInsideBounds(point):
+		case !office.hasCoordinate():
 		case geocode.MeasureDistance(point, districtCenters[office.State+office.District]) > maxDistrictDistanceMeters:
 		case sharingCounts[point] > maxSharingCount:
 			sharedPointsByPIN[office.PIN] = append(sharedPointsByPIN[office.PIN], point)
@@ -91,7 +146,23 @@ func findMedoids(groups map[string][]geocode.Point) map[string]geocode.Point {
 	return medoids
 }
 
-// isInsideBounds tests point against India's bounding box.
-func isInsideBounds(point geocode.Point) bool {
-	return point.Lat >= 6 && point.Lat <= 37 && point.Lng >= 68 && point.Lng <= 98
+// attachUnusedPINs gives a PIN code whose offices were all dropped to the nearest place, so that search finds it.
+func attachUnusedPINs(records []geocode.Record, offices []postOffice) {
+	var points geocode.PointIndex
+	isUsed := map[string]bool{}
+	for index, record := range records {
+		points.Add(index, record.GetPoint())
+		for _, pin := range record.PINs {
+			isUsed[pin] = true
+		}
+	}
+	for _, office := range offices {
+		if isUsed[office.PIN] {
+			continue
+		}
+		if neighbors := points.FindWithin(office.getPoint(), duplicateRadiusMeters); len(neighbors) > 0 {
+			nearest := &records[neighbors[0].Index]
+			nearest.PINs, isUsed[office.PIN] = append(nearest.PINs, office.PIN), true
+		}
+	}
 }

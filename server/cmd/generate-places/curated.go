@@ -20,6 +20,7 @@ var curatedHeader = []string{"name", "city", "kind", "lat", "lng", "pin", "promi
 
 type curatedRow struct {
 	geocode.Record
+	pin string
 	// pinNote says why the PIN code's medoid is no check for this row.
 	pinNote string
 	// source is the row's file and line.
@@ -61,13 +62,13 @@ func parseCuratedRow(fields []string) (curatedRow, error) {
 	lng, lngErr := strconv.ParseFloat(fields[4], 64)
 	prominence, prominenceErr := strconv.Atoi(fields[6])
 	record := newRecord(fields[0], fields[1], api.PlaceKind(fields[2]), geocode.Point{Lat: lat, Lng: lng})
-	record.PIN, record.Prominence, record.Aliases = fields[5], prominence, geocode.SplitAliases(fields[7])
+	record.PINs, record.Prominence, record.Aliases = geocode.SplitList(fields[5]), prominence, geocode.SplitList(fields[7])
 	record.IsCurated, record.IsSubdivided = true, record.Kind == api.PlaceKindCity
 	err := errors.Join(latErr, lngErr, prominenceErr)
 	if !record.Kind.Valid() {
 		err = errors.Join(err, fmt.Errorf("kind %q must be city, locality or landmark", record.Kind))
 	}
-	return curatedRow{Record: record, pinNote: fields[8]}, err
+	return curatedRow{Record: record, pin: fields[5], pinNote: fields[8]}, err
 }
 
 // checkCuratedRows reports every row that is repeated, or that disagrees with its PIN code and has no pin_note.
@@ -83,12 +84,12 @@ func checkCuratedRows(rows []curatedRow, pinCenters map[string]geocode.Point) er
 		if row.Kind == api.PlaceKindCity || row.pinNote != "" {
 			continue
 		}
-		center, isFound := pinCenters[row.PIN]
+		center, isFound := pinCenters[row.pin]
 		if !isFound {
-			errs = append(errs, fmt.Errorf("%s: %s has PIN %q, which has no located post office", row.source, row.Name, row.PIN))
+			errs = append(errs, fmt.Errorf("%s: %s has PIN %q, which has no located post office", row.source, row.Name, row.pin))
 		} else if distance := geocode.MeasureDistance(row.GetPoint(), center); distance > maxPINDistanceMeters {
 			errs = append(errs, fmt.Errorf("%s: %s is %.1f km from the medoid of PIN %s (%.4f, %.4f)",
-				row.source, row.Name, distance/1000, row.PIN, center.Lat, center.Lng))
+				row.source, row.Name, distance/1000, row.pin, center.Lat, center.Lng))
 		}
 	}
 	return errors.Join(errs...)

@@ -3,6 +3,7 @@ package main
 import (
 	"cmp"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -11,6 +12,8 @@ import (
 
 // maxMoveMeters is how far a place may move between two runs and still be the same place.
 const maxMoveMeters = 15_000
+
+var idSeparatorPattern = regexp.MustCompile(`[^a-z0-9]+`)
 
 // assignIDs returns records with their ids, sorted by id. Listings store these ids, so a place that is in
 // previousRecords keeps its id, and one that is only there stays as a retired record.
@@ -62,7 +65,7 @@ func inheritIDs(records, previousRecords []geocode.Record) {
 		for nameRank, name := range append([]string{record.Name}, record.Aliases...) {
 			for _, previous := range previousByKey[geocode.BuildKey(name)] {
 				distance := geocode.MeasureDistance(record.GetPoint(), previous.GetPoint())
-				if distance <= maxMoveMeters || record.PIN != "" && record.PIN == previous.PIN {
+				if distance <= maxMoveMeters || len(record.PINs) > 0 && slices.Contains(previous.PINs, record.PINs[0]) {
 					candidates = append(candidates, idCandidate{index, previous.ID, nameRank, distance})
 				}
 			}
@@ -84,5 +87,5 @@ func buildBaseID(name, city string) string {
 	if name != city {
 		name += " " + city
 	}
-	return strings.Join(geocode.SplitWords(name), "-")
+	return strings.Trim(idSeparatorPattern.ReplaceAllString(strings.ToLower(name), "-"), "-")
 }

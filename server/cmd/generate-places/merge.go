@@ -15,22 +15,15 @@ const (
 	peoplePerSquareKilometer = 5_000
 	maxCityRadiusMeters      = 20_000
 	// maxPeoplePerOffice caps a population by the post offices nearby: GeoNames gives some towns their district's.
-	maxPeoplePerOffice = 60_000
+	maxPeoplePerOffice = 80_000
 	officeRadiusMeters = 10_000
+	// A point is urban when minUrbanOfficeCount main offices lie within urbanRadiusMeters.
+	minUrbanOfficeCount = 2
+	urbanRadiusMeters   = 2_500
 	// Two places with one name are the same place within these distances.
 	duplicateRadiusMeters        = 6_000
-	curatedDuplicateRadiusMeters = 15_000
+	curatedDuplicateRadiusMeters = 20_000
 	maxDistrictSearchMeters      = 50_000
-)
-
-// The prominence of places outside the curated table.
-const (
-	prominenceApproximate = 3
-	prominenceBranch      = 8
-	prominenceOffice      = 18
-	prominenceSuburb      = 25
-	minTownProminence     = 20
-	maxTownProminence     = 90
 )
 
 // merger combines the sources in order of trust. A later source adds only the places that are new.
@@ -60,6 +53,7 @@ func mergeSources(curatedRows []curatedRow, towns []town, offices []postOffice) 
 	for _, office := range offices {
 		m.addOffice(office)
 	}
+	attachUnusedPINs(m.records, offices)
 	return m.records
 }
 
@@ -84,10 +78,9 @@ func (m *merger) addRecord(record geocode.Record) {
 }
 
 func (m *merger) addTown(town town) {
-	population := min(town.population, maxPeoplePerOffice*max(1, m.countMainOffices(town.point)))
 	if duplicate := m.findDuplicate(town.name, "", town.point); duplicate != nil {
-		if duplicate.Kind == api.PlaceKindCity {
-			duplicate.Population = max(duplicate.Population, population)
+		if duplicate.IsCurated && duplicate.Kind == api.PlaceKindCity {
+			duplicate.Population = max(duplicate.Population, town.population)
 		}
 		return
 	}
@@ -98,31 +91,37 @@ func (m *merger) addTown(town town) {
 		return
 	}
 	record := newRecord(town.name, town.name, api.PlaceKindCity, town.point)
-	record.Population, record.Prominence, record.Aliases = population, computeTownProminence(population), town.aliases
-	if population >= minSubdividedPopulation {
+	record.Population = min(town.population, maxPeoplePerOffice*max(1, m.countMainOffices(town.point, officeRadiusMeters)))
+	record.Prominence, record.Aliases = computeTownProminence(record.Population), town.aliases
+	if record.Population >= minSubdividedPopulation {
 		m.largeTowns.Add(len(m.records), town.point)
-	} else if neighbors := m.officePoints.FindWithin(town.point, maxDistrictSearchMeters); len(neighbors) > 0 {
-		record.City = titleCaser.String(m.offices[neighbors[0].Index].District)
+	} else if offices := m.officePoints.FindWithin(town.point, maxDistrictSearchMeters); len(offices) > 0 {
+		record.City = m.offices[offices[0].Index].formatDistrict()
 	}
 	m.addRecord(record)
 }
 
 func (m *merger) addOffice(office postOffice) {
-	name, point := extractLocalityName(office.Name), office.getPoint()
+	name, point := extractLocalityName(office), office.getPoint()
 	if name == "" {
 		return
 	}
 	if duplicate := m.findDuplicate(name, office.PIN, point); duplicate != nil {
-		if duplicate.PIN == "" {
-			duplicate.PIN = office.PIN
+		isNear := geocode.MeasureDistance(point, duplicate.GetPoint()) <= duplicateRadiusMeters
+		if isNear && !slices.Contains(duplicate.PINs, office.PIN) {
+			duplicate.PINs = append(duplicate.PINs, office.PIN)
 		}
 		return
 	}
-	record := newRecord(name, titleCaser.String(office.District), api.PlaceKindLocality, point)
-	record.PIN, record.Prominence = office.PIN, computeOfficeProminence(office)
+	record := newRecord(name, office.formatDistrict(), api.PlaceKindLocality, point)
+	record.PINs, record.Prominence = []string{office.PIN}, computeOfficeProminence(office)
 	if city := m.findMetroCity(point); city != "" {
 		record.City = city
 	} else if town := m.findLargeTown(point); town != nil {
+		// A branch office serves a village, so one amid a city's main offices carries a default coordinate.
+		if office.isBranch() && m.countMainOffices(point, urbanRadiusMeters) >= minUrbanOfficeCount {
+			return
+		}
 		record.City, town.IsSubdivided = town.Name, true
 	}
 	m.addRecord(record)
@@ -136,7 +135,7 @@ func (m *merger) findDuplicate(name, pin string, point geocode.Point) *geocode.R
 		if record.IsCurated || record.Population >= minSubdividedPopulation {
 			radius = curatedDuplicateRadiusMeters
 		}
-		if pin != "" && pin == record.PIN || geocode.MeasureDistance(point, record.GetPoint()) <= radius {
+		if slices.Contains(record.PINs, pin) || geocode.MeasureDistance(point, record.GetPoint()) <= radius {
 			return record
 		}
 	}
@@ -162,30 +161,13 @@ func (m *merger) findLargeTown(point geocode.Point) *geocode.Record {
 	return nil
 }
 
-// countMainOffices returns the number of head and sub offices near point.
-func (m *merger) countMainOffices(point geocode.Point) int {
+// countMainOffices returns the number of head and sub offices within radiusMeters of point.
+func (m *merger) countMainOffices(point geocode.Point, radiusMeters float64) int {
 	count := 0
-	for _, neighbor := range m.officePoints.FindWithin(point, officeRadiusMeters) {
-		if !m.offices[neighbor.Index].isBranch() {
+	for _, office := range m.officePoints.FindWithin(point, radiusMeters) {
+		if !m.offices[office.Index].isBranch() {
 			count++
 		}
 	}
 	return count
-}
-
-// computeTownProminence gives 30 for 10,000 people, and 25 more for each factor of ten.
-func computeTownProminence(population int) int {
-	prominence := 30 + 25*math.Log10(float64(max(population, 1))/10_000)
-	return min(max(int(prominence), minTownProminence), maxTownProminence)
-}
-
-func computeOfficeProminence(office postOffice) int {
-	switch {
-	case !office.isBranch():
-		return prominenceOffice
-	case office.isApproximate:
-		return prominenceApproximate
-	default:
-		return prominenceBranch
-	}
 }

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"compress/gzip"
 	"encoding/json"
 	"fmt"
@@ -30,18 +31,44 @@ type postOffice struct {
 
 const unknownDistrict = "NA"
 
+// districtNames replaces the directory's names for the districts around large cities.
+var districtNames = map[string]string{
+	"VISAKHAPATANAM":      "Visakhapatnam",
+	"AHMADABAD":           "Ahmedabad",
+	"BENGALURU URBAN":     "Bengaluru",
+	"GAUTAM BUDDHA NAGAR": "Greater Noida",
+	"MUMBAI SUBURBAN":     "Mumbai",
+	"24 PARAGANAS NORTH":  "North 24 Parganas",
+	"24 PARAGANAS SOUTH":  "South 24 Parganas",
+}
+
 var (
 	// officeSuffixPattern matches the office type or a bracket, and everything after it.
 	officeSuffixPattern = regexp.MustCompile(`(?i)(\s+(g\.?\s?p|[bshp])\.?\s?o\b|[bsh]\.o\b|\s*[(\[]).*$`)
 	// institutionPattern matches offices that are named after an institution, not a locality.
 	institutionPattern = regexp.MustCompile(`(?i)\b(ndc|nodal|delivery|sorting|parcel|rms|bpc|courts?|hospital|collectorate|` +
-		`kutchery|kutcheri|secretariat|offices?|bhawan|bhavan|college|university|school|polytechnic|institute|campus|` +
-		`factory|building|bus stand|jail|airport|r\.?\s?s|railway station|h\.?q)\b`)
-	titleCaser = cases.Title(language.English)
+		`kutchery|kutcheri|secretariate?|assembly|offices?|bhawan|bhavan|college|university|school|polytechnic|institute|campus|` +
+		`sectt|ibc|counter|c\W*p\W*m\W*g|factory|building|bus stand|jail|airport|r\.?\s?s|railway station|h\.?q)\b`)
+	// sectorPattern matches a name such as "SEC-17", once its district is removed.
+	sectorPattern = regexp.MustCompile(`^\W*SEC(?:TOR)?\W*(\d+[A-Z]?)\W*(?:NOIDA|GURGAON)?$`)
+	titleCaser    = cases.Title(language.English)
+	capitalizer   = cases.Title(language.English, cases.NoLower)
 )
 
 func (o postOffice) getPoint() geocode.Point {
 	return geocode.Point{Lat: o.Lat, Lng: o.Lng}
+}
+
+func (o postOffice) hasCoordinate() bool {
+	return o.Lat != 0
+}
+
+// formatDistrict returns the name that people use for the office's district.
+func (o postOffice) formatDistrict() string {
+	if o.State == "DELHI" {
+		return "Delhi"
+	}
+	return cmp.Or(districtNames[o.District], titleCaser.String(strings.TrimSuffix(o.District, " DISTRICT")))
 }
 
 // isBranch is true for a branch office, which serves a village.
@@ -82,15 +109,20 @@ func fillDistricts(offices []postOffice) {
 	}
 }
 
-// extractLocalityName returns the locality that officeName stands for, or "" when it names none.
-func extractLocalityName(officeName string) string {
-	name := officeSuffixPattern.ReplaceAllString(strings.ReplaceAll(officeName, "_", " "), "")
+// extractLocalityName returns the locality that office stands for, or "" when it names none.
+func extractLocalityName(office postOffice) string {
+	name := officeSuffixPattern.ReplaceAllString(strings.ReplaceAll(office.Name, "_", " "), "")
 	name = strings.Trim(strings.Join(strings.Fields(name), " "), " .,-")
 	if len(geocode.BuildKey(name)) < 3 || institutionPattern.MatchString(name) {
 		return ""
 	}
-	if name == strings.ToUpper(name) && len(name) > 4 || name == strings.ToLower(name) {
+	withoutDistrict := strings.ReplaceAll(strings.ToUpper(name), office.District, "")
+	if match := sectorPattern.FindStringSubmatch(withoutDistrict); match != nil {
+		return "Sector " + match[1]
+	}
+	// A short name in capitals is an abbreviation.
+	if name == strings.ToUpper(name) && len(name) > 4 {
 		return titleCaser.String(name)
 	}
-	return name
+	return capitalizer.String(name)
 }

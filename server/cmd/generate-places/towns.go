@@ -2,6 +2,7 @@ package main
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
 	"os"
 	"regexp"
@@ -36,31 +37,37 @@ const (
 // aliasPattern keeps English spellings. GeoNames writes airport codes in capitals and romanisations in lower case.
 var aliasPattern = regexp.MustCompile(`^[A-Z][a-z]{2,}( [A-Z][a-z]+)?$`)
 
+// townRenames replaces the GeoNames names that are out of use. The old name stays as an alias.
+var townRenames = map[string]string{
+	"Barddhaman": "Bardhaman", "Kanayannur": "Ernakulam", "Ramgundam": "Ramagundam", "Shahjanpur": "Shahjahanpur",
+	"Sholapur": "Solapur", "Teni": "Theni", "Tumkur": "Tumakuru", "Chanda": "Chandrapur",
+}
+
 type town struct {
 	name       string
+	state      string
 	point      geocode.Point
 	population int
 	aliases    []string
 }
 
-// readTowns returns India's towns from townsPath, with the population and alternate names in populationsPath.
-func readTowns(townsPath, populationsPath string) ([]town, error) {
-	detailsByKey, err := readTownDetails(populationsPath)
-	if err != nil {
-		return nil, err
-	}
-	content, err := os.ReadFile(townsPath)
-	if err != nil {
-		return nil, err
-	}
+// readTowns returns India's towns, the most populous first.
+func readTowns(paths filePaths) ([]town, error) {
 	var rows []struct {
-		Name    string  `json:"name"`
-		Country string  `json:"country"`
-		Lat     float64 `json:"lat,string"`
-		Lng     float64 `json:"lng,string"`
+		Name      string  `json:"name"`
+		Country   string  `json:"country"`
+		StateCode string  `json:"admin1"`
+		Lat       float64 `json:"lat,string"`
+		Lng       float64 `json:"lng,string"`
 	}
-	if err := json.Unmarshal(content, &rows); err != nil {
-		return nil, fmt.Errorf("read %s: %w", townsPath, err)
+	var states []struct{ Code, Name string }
+	detailsByKey, detailsErr := readTownDetails(paths.populations)
+	if err := errors.Join(detailsErr, readJSON(paths.towns, &rows), readJSON(paths.states, &states)); err != nil {
+		return nil, err
+	}
+	stateNames := map[string]string{}
+	for _, state := range states {
+		stateNames[state.Code] = strings.ToUpper(state.Name)
 	}
 	var towns []town
 	for _, row := range rows {
@@ -71,16 +78,30 @@ func readTowns(townsPath, populationsPath string) ([]town, error) {
 		if err != nil {
 			return nil, fmt.Errorf("remove diacritics from %q: %w", row.Name, err)
 		}
-		current := town{name: name, point: geocode.Point{Lat: row.Lat, Lng: row.Lng}}
+		current := town{name: name, state: stateNames[countryCode+"."+row.StateCode], point: geocode.Point{Lat: row.Lat, Lng: row.Lng}}
 		for _, details := range detailsByKey[geocode.BuildKey(name)] {
 			if geocode.MeasureDistance(current.point, details.point) <= maxTownShiftMeters && details.population >= current.population {
 				current.population, current.aliases = details.population, details.aliases
 			}
 		}
+		if newName, isFound := townRenames[name]; isFound && current.population >= minSubdividedPopulation {
+			current.name, current.aliases = newName, append([]string{name}, current.aliases...)
+		}
 		towns = append(towns, current)
 	}
 	slices.SortStableFunc(towns, func(a, b town) int { return b.population - a.population })
 	return towns, nil
+}
+
+func readJSON(path string, value any) error {
+	content, err := os.ReadFile(path)
+	if err != nil {
+		return err
+	}
+	if err := json.Unmarshal(content, value); err != nil {
+		return fmt.Errorf("read %s: %w", path, err)
+	}
+	return nil
 }
 
 // readTownDetails returns the Indian rows of a GeoNames dump, under the search key of each of their names.

@@ -2,7 +2,6 @@
 package geocode
 
 import (
-	"bytes"
 	_ "embed"
 	"fmt"
 	"slices"
@@ -16,6 +15,9 @@ import (
 //
 //go:embed places.csv.gz
 var embeddedRecords []byte
+
+// placeCapacity is a little above the number of embedded places. Preallocating it avoids copies while loading.
+const placeCapacity = 170_000
 
 // Place is a city, a locality or a landmark.
 type Place struct {
@@ -40,51 +42,53 @@ type Gazetteer struct {
 	places        []Place
 	retiredPlaces map[string]Place
 	placesByPIN   map[string][]int
-	// majorNames holds curated places and cities, and minorNames the far more numerous others.
-	majorNames, minorNames nameIndex
-	// cityNames holds the cities that can qualify a query, as in "Kothrud, Pune".
-	cityNames                     nameIndex
-	localities, curatedLocalities PointIndex
+	// Names are indexed by source: the curated table, GeoNames towns and post offices.
+	curatedNames, townNames, officeNames nameIndex
+	localities, curatedLocalities        PointIndex
+	border                               Border
 }
 
-var loadOnce = sync.OnceValues(func() (*Gazetteer, error) {
-	records, err := ReadRecords(bytes.NewReader(embeddedRecords))
-	if err != nil {
-		return nil, fmt.Errorf("read embedded places: %w", err)
-	}
-	return newGazetteer(records), nil
-})
+var loadOnce = sync.OnceValues(func() (*Gazetteer, error) { return newGazetteer(embeddedRecords) })
 
 // Load returns the process's Gazetteer, built from the embedded data on the first call.
 func Load() (*Gazetteer, error) {
 	return loadOnce()
 }
 
-// newGazetteer indexes records, which must be sorted by ID.
-func newGazetteer(records []Record) *Gazetteer {
+// newGazetteer indexes the records in content, which must be sorted by ID.
+func newGazetteer(content []byte) (*Gazetteer, error) {
+	border, err := LoadBorder()
+	if err != nil {
+		return nil, err
+	}
 	g := &Gazetteer{
-		places:        make([]Place, 0, len(records)),
+		border:        border,
+		places:        make([]Place, 0, placeCapacity),
+		officeNames:   make(nameIndex, 0, placeCapacity),
 		retiredPlaces: map[string]Place{},
 		placesByPIN:   map[string][]int{},
-		minorNames:    make(nameIndex, 0, len(records)),
 	}
-	for _, record := range records {
-		if record.IsRetired {
-			g.retiredPlaces[record.ID] = record.Place
-			continue
-		}
-		index := len(g.places)
-		g.places = append(g.places, record.Place)
-		g.indexNames(index, record)
-		g.indexLocality(index, record)
-		if record.PIN != "" {
-			g.placesByPIN[record.PIN] = append(g.placesByPIN[record.PIN], index)
-		}
+	if err := ReadRecords(content, g.addRecord); err != nil {
+		return nil, fmt.Errorf("read places: %w", err)
 	}
-	g.majorNames.sortByKey()
-	g.minorNames.sortByKey()
-	g.cityNames.sortByKey()
-	return g
+	for _, tier := range g.listNameTiers() {
+		tier.names.sortByKey()
+	}
+	return g, nil
+}
+
+func (g *Gazetteer) addRecord(record Record) {
+	if record.IsRetired {
+		g.retiredPlaces[record.ID] = record.Place
+		return
+	}
+	index := len(g.places)
+	g.places = append(g.places, record.Place)
+	g.indexNames(index, record)
+	g.indexLocality(index, record)
+	for _, pin := range record.PINs {
+		g.placesByPIN[pin] = append(g.placesByPIN[pin], index)
+	}
 }
 
 // GetPlace returns the place with the given id, which may be a retired one.

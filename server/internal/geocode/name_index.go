@@ -11,9 +11,6 @@ import (
 	"thikana/server/api"
 )
 
-// minQualifierPopulation is the population from which a city's name can qualify a query.
-const minQualifierPopulation = 100_000
-
 // nameEntry is one name of one place.
 type nameEntry struct {
 	// key is foldSpelling(spelling), and spelling is the name's canonical words joined.
@@ -28,26 +25,52 @@ type nameEntry struct {
 // nameIndex is a list of names sorted by key.
 type nameIndex []nameEntry
 
+// nameTier is a nameIndex with the limits of its inexact matches. The more names it holds, the stricter they are.
+type nameTier struct {
+	names nameIndex
+	// minPrefixLength and minTypoLength are the shortest keys that match as a prefix, and with a typo.
+	minPrefixLength, minTypoLength int
+	// exactPrefixLength is the number of leading letters in which no typo is tolerated.
+	exactPrefixLength int
+	maxEditCount      int
+	// foldsPrefixes is true when a prefix also matches in another transliteration.
+	foldsPrefixes bool
+}
+
+func (g *Gazetteer) listNameTiers() [3]nameTier {
+	return [3]nameTier{
+		{names: g.curatedNames, minPrefixLength: 1, minTypoLength: 5, exactPrefixLength: 0, maxEditCount: 2, foldsPrefixes: true},
+		{names: g.townNames, minPrefixLength: 2, minTypoLength: 5, exactPrefixLength: 1, maxEditCount: 2},
+		{names: g.officeNames, minPrefixLength: 4, minTypoLength: 7, exactPrefixLength: 3, maxEditCount: 1},
+	}
+}
+
 func (g *Gazetteer) indexNames(index int, record Record) {
-	isCity := record.Kind == api.PlaceKindCity
-	for position, name := range append([]string{record.Name}, record.Aliases...) {
-		words := normalizeWords(name)
-		entry := newNameEntry(index, words)
-		entry.isAlias = position > 0
-		if !record.IsCurated && !isCity {
-			g.minorNames = append(g.minorNames, entry)
-			continue
-		}
-		g.majorNames = append(g.majorNames, entry)
-		if isCity && (record.IsCurated || record.Population >= minQualifierPopulation) {
-			g.cityNames = append(g.cityNames, entry)
-		}
-		for start := 1; record.IsCurated && !entry.isAlias && start < len(words); start++ {
-			if hasDistinctiveWord(words[start:]) {
-				fragment := newNameEntry(index, words[start:])
-				fragment.isFragment = true
-				g.majorNames = append(g.majorNames, fragment)
-			}
+	names := &g.officeNames
+	if record.IsCurated {
+		names = &g.curatedNames
+	} else if record.Kind == api.PlaceKindCity {
+		names = &g.townNames
+	}
+	words := normalizeWords(record.Name)
+	*names = append(*names, newNameEntry(index, words))
+	addAlias := func(aliasWords []string) {
+		entry := newNameEntry(index, aliasWords)
+		entry.isAlias = true
+		*names = append(*names, entry)
+	}
+	for _, alias := range record.Aliases {
+		addAlias(normalizeWords(alias))
+	}
+	// "Khar" stands for both Khar East and Khar West.
+	if last := len(words) - 1; record.IsCurated && last > 0 && (words[last] == "east" || words[last] == "west") {
+		addAlias(words[:last])
+	}
+	for start := 1; record.IsCurated && start < len(words); start++ {
+		if hasDistinctiveWord(words[start:]) {
+			entry := newNameEntry(index, words[start:])
+			entry.isFragment = true
+			*names = append(*names, entry)
 		}
 	}
 }
@@ -88,6 +111,24 @@ func (n nameIndex) visitSimilar(key string, maxEditCount int, visit func(entry *
 		editCount := countEdits(key, entry.key)
 		if editCount > 0 && editCount <= maxEditCount && extractDigits(entry.key) == digits {
 			visit(entry, editCount)
+		}
+	}
+}
+
+// visitSimilarPrefixes calls visit for each entry whose key starts with prefix's first letter, and with prefix
+// but for one edit.
+func (n nameIndex) visitSimilarPrefixes(prefix string, visit func(entry *nameEntry)) {
+	letterMask := buildLetterMask(prefix)
+	candidates := n.findByPrefix(prefix[:1])
+	for index := range candidates {
+		entry := &candidates[index]
+		if bits.OnesCount32(letterMask&^entry.letterMask) > 1 {
+			continue
+		}
+		for length := len(prefix) - 1; length <= len(prefix)+1 && length < len(entry.key); length++ {
+			if countEdits(prefix, entry.key[:length]) == 1 && extractDigits(prefix) == extractDigits(entry.key[:length]) {
+				visit(entry)
+			}
 		}
 	}
 }

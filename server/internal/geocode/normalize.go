@@ -6,6 +6,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"thikana/server/internal/phone"
 )
 
 // canonicalWords maps abbreviations and number words to the form in which they are indexed.
@@ -26,19 +28,22 @@ var (
 	divisionWords = []string{"sector", "phase", "stage", "block"}
 )
 
-// SplitWords returns the runs of letters and the runs of digits in text, in lower case and without diacritics.
-func SplitWords(text string) []string {
+// splitWords returns the runs of letters and the runs of digits in text, in lower case and without diacritics.
+func splitWords(text string) []string {
 	var spaced strings.Builder
 	spaced.Grow(len(text))
-	var previous rune
+	wasDigit := false
 	for _, character := range norm.NFKD.String(text) {
-		switch {
-		case unicode.IsLetter(character) || unicode.IsDigit(character):
-			if previous != 0 && unicode.IsDigit(character) != unicode.IsDigit(previous) {
+		switch isDigit := unicode.IsDigit(character); {
+		case isDigit || unicode.IsLetter(character):
+			if isDigit != wasDigit {
 				spaced.WriteByte(' ')
 			}
+			if isDigit {
+				character = phone.ConvertDigit(character)
+			}
 			spaced.WriteRune(unicode.ToLower(character))
-			previous = character
+			wasDigit = isDigit
 		case character == '\'' || character == '’' || unicode.In(character, unicode.Mn, unicode.Cf):
 			// Apostrophes, diacritics and invisible characters do not end a word.
 		default:
@@ -48,9 +53,9 @@ func SplitWords(text string) []string {
 	return strings.Fields(spaced.String())
 }
 
-// normalizeWords returns the words of text in canonical form: "BTM IInd Stg." and "btm stage 2" give the same.
+// normalizeWords returns the words of text in canonical form: "BTM 2nd Stg." and "btm stage 2" give the same.
 func normalizeWords(text string) []string {
-	rawWords := SplitWords(text)
+	rawWords := splitWords(text)
 	words := make([]string, 0, len(rawWords))
 	for index, word := range rawWords {
 		if index > 0 && isNumber(rawWords[index-1]) && slices.Contains(ordinalSuffixes, word) {
@@ -59,26 +64,48 @@ func normalizeWords(text string) []string {
 		if canonical, isFound := canonicalWords[word]; isFound && len(rawWords) > 1 {
 			word = canonical
 		}
+		if last := len(words) - 1; word == "road" && last > 0 && words[last] == "main" {
+			words = words[:last]
+		}
 		words = append(words, word)
 	}
 	if last := len(words) - 1; last > 0 && len(words[last-1]) > 2 && trailingWords[words[last]] != "" {
 		words[last] = trailingWords[words[last]]
 	}
 	moveNumbersAfterDivisions(words)
-	return words
+	return joinInitials(words)
+}
+
+// joinInitials turns "r", "a", "puram" into "ra", "puram".
+func joinInitials(words []string) []string {
+	joined := words[:0]
+	wasInitial := false
+	for _, word := range words {
+		isInitial := len(word) == 1 && !isNumber(word)
+		if isInitial && wasInitial {
+			joined[len(joined)-1] += word
+		} else {
+			joined = append(joined, word)
+		}
+		wasInitial = isInitial
+	}
+	return joined
 }
 
 func moveNumbersAfterDivisions(words []string) {
 	for index := 0; index+1 < len(words); index++ {
-		isNumbered := slices.Contains(divisionWords, words[index]) && isNumber(words[index+1])
 		if isNumber(words[index]) && slices.Contains(divisionWords, words[index+1]) {
 			words[index], words[index+1] = words[index+1], words[index]
-			isNumbered = true
 		}
-		if isNumbered {
+		if isNumberedDivision(words[index : index+2]) {
 			index++
 		}
 	}
+}
+
+// isNumberedDivision is true for two words such as "sector 56".
+func isNumberedDivision(words []string) bool {
+	return len(words) == 2 && slices.Contains(divisionWords, words[0]) && isNumber(words[1])
 }
 
 // BuildKey returns the search key of name. Spacing, punctuation and common transliterations do not change it.
@@ -104,7 +131,7 @@ func foldSpelling(spelling string) string {
 		}
 		runLength++
 		isAspirate := letter == 'h' && strings.IndexByte("bcdgjkpst", previous) >= 0
-		isDoubled := runLength == 2 && !isDigit(letter)
+		isDoubled := runLength == 2 && !unicode.IsDigit(rune(letter))
 		if !isAspirate && !isDoubled {
 			key = append(key, letter)
 		}
@@ -113,11 +140,7 @@ func foldSpelling(spelling string) string {
 	return string(key)
 }
 
-func isDigit(character byte) bool {
-	return character >= '0' && character <= '9'
-}
-
-// isNumber takes a word from SplitWords, which never mixes letters and digits.
+// isNumber takes a word from splitWords, which never mixes letters and digits.
 func isNumber(word string) bool {
-	return isDigit(word[0])
+	return unicode.IsDigit(rune(word[0]))
 }

@@ -13,7 +13,6 @@ const maxResultCount = 8
 const (
 	scoreExact  = 100.0
 	scorePrefix = 75.0
-	scorePIN    = 55.0
 
 	prominenceWeight = 0.6
 	bonusCurated     = 10.0
@@ -28,11 +27,12 @@ const (
 	penaltyTypo        = 18.0
 	penaltyOmittedWord = 4.0
 	penaltyAddressPart = 20.0
+	penaltyLaterWord   = 6.0
 
 	// maxScoreGap drops the results that are far worse than the best one.
 	maxScoreGap = 60.0
-	// cityRadiusMeters is how far a result may lie from the city that the query names.
-	cityRadiusMeters = 60_000
+	// nearbyCityRadiusMeters is the reach of a city, its suburbs included.
+	nearbyCityRadiusMeters = 60_000
 )
 
 type scoredPlace struct {
@@ -48,15 +48,17 @@ type ranking struct {
 	city *Place
 	// best is sorted by descending score, and holds each place once.
 	best []scoredPlace
+	// matchCount counts the matches inside city, including those that rank too low for best.
+	matchCount    int
+	typoScanCount int
 }
 
-func (r *ranking) addEntries(entries nameIndex, typed nameEntry, score float64) {
-	for index := range entries {
-		r.addEntry(&entries[index], typed, score)
+// addEntry adds the place of entry, and reports false when it is outside the named city.
+func (r *ranking) addEntry(entry *nameEntry, typed nameEntry, score float64) bool {
+	if r.city != nil && !r.isInNamedCity(&r.places[entry.placeIndex]) {
+		return false
 	}
-}
-
-func (r *ranking) addEntry(entry *nameEntry, typed nameEntry, score float64) {
+	r.matchCount++
 	if strings.HasPrefix(entry.spelling, typed.spelling) {
 		score += bonusSpelling
 	}
@@ -67,6 +69,7 @@ func (r *ranking) addEntry(entry *nameEntry, typed nameEntry, score float64) {
 		score -= penaltyFragment
 	}
 	r.add(int(entry.placeIndex), score)
+	return true
 }
 
 func (r *ranking) add(index int, score float64) {
@@ -76,7 +79,7 @@ func (r *ranking) add(index int, score float64) {
 		score += bonusCurated
 	}
 	score += r.scoreLocation(place)
-	if math.IsInf(score, -1) || len(r.best) == maxResultCount && score <= r.best[maxResultCount-1].score {
+	if len(r.best) == maxResultCount && score <= r.best[maxResultCount-1].score {
 		return
 	}
 	if position := slices.IndexFunc(r.best, func(result scoredPlace) bool { return result.index == index }); position >= 0 {
@@ -93,27 +96,32 @@ func (r *ranking) add(index int, score float64) {
 	r.best = r.best[:min(len(r.best), maxResultCount)]
 }
 
-// scoreLocation returns the bonus for where place lies, or negative infinity when it is outside the named city.
 func (r *ranking) scoreLocation(place *Place) float64 {
-	if r.city == nil {
-		if r.bias == nil {
-			return 0
-		}
-		return scoreProximity(MeasureDistance(*r.bias, place.GetPoint()))
+	score := bonusProximity * halfProximityMeters / (halfProximityMeters + r.measureDistance(place))
+	if r.city != nil && place.City == r.city.Name {
+		score += bonusNamedCity
 	}
-	distance := MeasureDistance(r.city.GetPoint(), place.GetPoint())
-	switch {
-	case place.City == r.city.Name:
-		return scoreProximity(distance) + bonusNamedCity
-	case distance <= cityRadiusMeters:
-		return scoreProximity(distance)
-	default:
-		return math.Inf(-1)
-	}
+	return score
 }
 
-func scoreProximity(distanceMeters float64) float64 {
-	return bonusProximity * halfProximityMeters / (halfProximityMeters + distanceMeters)
+func (r *ranking) isInNamedCity(place *Place) bool {
+	return place.City == r.city.Name || r.isNearby(place)
+}
+
+func (r *ranking) isNearby(place *Place) bool {
+	return r.measureDistance(place) <= nearbyCityRadiusMeters
+}
+
+// measureDistance returns the metres from the named city, or else from the bias. With neither it is infinite.
+func (r *ranking) measureDistance(place *Place) float64 {
+	switch {
+	case r.city != nil:
+		return MeasureDistance(r.city.GetPoint(), place.GetPoint())
+	case r.bias != nil:
+		return MeasureDistance(*r.bias, place.GetPoint())
+	default:
+		return math.Inf(1)
+	}
 }
 
 func (r *ranking) listPlaces() []Place {

@@ -1,6 +1,7 @@
 package geocode
 
 import (
+	"bytes"
 	"compress/gzip"
 	"encoding/csv"
 	"errors"
@@ -12,15 +13,15 @@ import (
 	"thikana/server/api"
 )
 
-// AliasSeparator separates the aliases within one CSV field.
-const AliasSeparator = "|"
+// listSeparator separates the values within one CSV field.
+const listSeparator = "|"
 
-var recordHeader = []string{"id", "name", "city", "kind", "lat", "lng", "pin", "prominence", "population", "curated", "subdivided", "retired", "aliases"}
+var recordHeader = []string{"id", "name", "city", "kind", "lat", "lng", "pins", "prominence", "population", "curated", "subdivided", "retired", "aliases"}
 
 // Record is one row of the embedded data.
 type Record struct {
 	Place
-	PIN     string
+	PINs    []string
 	Aliases []string
 	// IsSubdivided is true for a city that has localities of its own.
 	IsSubdivided bool
@@ -41,42 +42,41 @@ func WriteRecords(output io.Writer, records []Record) error {
 	return errors.Join(csv.NewWriter(compressor).WriteAll(rows), compressor.Close())
 }
 
-// ReadRecords reads the output of WriteRecords.
-func ReadRecords(input io.Reader) ([]Record, error) {
-	decompressor, err := gzip.NewReader(input)
+// ReadRecords calls visit for each record in content, which is the output of WriteRecords.
+func ReadRecords(content []byte, visit func(Record)) error {
+	decompressor, err := gzip.NewReader(bytes.NewReader(content))
 	if err != nil {
-		return nil, err
+		return err
 	}
 	reader := csv.NewReader(decompressor)
 	reader.FieldsPerRecord = len(recordHeader)
 	reader.ReuseRecord = true
 	if _, err := reader.Read(); err != nil {
-		return nil, fmt.Errorf("read header: %w", err)
+		return fmt.Errorf("read header: %w", err)
 	}
-	var records []Record
 	for {
 		row, err := reader.Read()
 		if errors.Is(err, io.EOF) {
-			return records, nil
+			return nil
 		}
 		if err != nil {
-			return nil, err
+			return err
 		}
 		record, err := parseRecord(row)
 		if err != nil {
-			return nil, fmt.Errorf("parse place %q: %w", row[0], err)
+			return fmt.Errorf("parse place %q: %w", row[0], err)
 		}
-		records = append(records, record)
+		visit(record)
 	}
 }
 
 func formatRecord(record Record) []string {
 	return []string{
 		record.ID, record.Name, record.City, string(record.Kind),
-		formatDegrees(record.Lat), formatDegrees(record.Lng), record.PIN,
+		formatDegrees(record.Lat), formatDegrees(record.Lng), strings.Join(record.PINs, listSeparator),
 		strconv.Itoa(record.Prominence), strconv.Itoa(record.Population),
 		formatFlag(record.IsCurated), formatFlag(record.IsSubdivided), formatFlag(record.IsRetired),
-		strings.Join(record.Aliases, AliasSeparator),
+		strings.Join(record.Aliases, listSeparator),
 	}
 }
 
@@ -92,19 +92,19 @@ func parseRecord(row []string) (Record, error) {
 			Population: population,
 			IsCurated:  row[9] != "",
 		},
-		PIN:          row[6],
+		PINs:         SplitList(row[6]),
 		IsSubdivided: row[10] != "",
 		IsRetired:    row[11] != "",
-		Aliases:      SplitAliases(row[12]),
+		Aliases:      SplitList(row[12]),
 	}, errors.Join(latErr, lngErr, prominenceErr, populationErr)
 }
 
-// SplitAliases returns the aliases in a CSV field, and nil for an empty field.
-func SplitAliases(field string) []string {
+// SplitList returns the values in a CSV field, and nil for an empty field.
+func SplitList(field string) []string {
 	if field == "" {
 		return nil
 	}
-	return strings.Split(field, AliasSeparator)
+	return strings.Split(field, listSeparator)
 }
 
 // formatDegrees keeps four decimals, which is about 11 m.

@@ -29,10 +29,11 @@ func (g *Gazetteer) indexLocality(index int, record Record) {
 }
 
 // FindLocalities returns the few localities that a listing at point can belong to, best first.
-// It returns none when no locality lies within 50 km, and never a landmark.
+// It returns none when no locality lies within 50 km or point is abroad, and never a landmark.
 func (g *Gazetteer) FindLocalities(point Point) []Place {
 	neighbors := g.selectLocalityIndex(point).FindWithin(point, nearbyRadiusMeters)
-	if len(neighbors) == 0 {
+	// The border is too coarse to overrule a locality that is nearby.
+	if len(neighbors) == 0 && !g.border.IsAbroad(point) {
 		neighbors = g.localities.FindWithin(point, maxLocalityDistanceMeters)
 	}
 	scaleDistance := func(neighbor Neighbor) float64 {

@@ -3,16 +3,17 @@ package geocode
 import (
 	"slices"
 	"strings"
-
-	"thikana/server/api"
 )
 
-// The key lengths from which a kind of match is tried. Shorter keys would match unrelated names.
 const (
-	minMinorPrefixLength = 4
-	minMajorTypoLength   = 5
-	minMinorTypoLength   = 7
-	minTwoTypoLength     = 9
+	// maxCityCount allows "Noida, Delhi NCR", and with maxTypoScanCount bounds the work of a long query.
+	maxCityCount     = 2
+	maxTypoScanCount = 6
+	// A typo is tolerated from these key lengths of the distinctive words. Shorter keys would match unrelated names.
+	minOneTypoLength       = 4
+	minTwoTypoLength       = 9
+	minPrefixTypoLength    = 6
+	minLargeCityPopulation = 100_000
 )
 
 // Search returns the best matches for text, preferring places near bias when it is not nil.
@@ -20,113 +21,114 @@ func (g *Gazetteer) Search(text string, bias *Point) []Place {
 	query := parseQuery(text)
 	results := &ranking{places: g.places, bias: bias}
 	pinPlaces := g.placesByPIN[query.pin]
-	for _, index := range pinPlaces {
-		results.add(index, scorePIN)
-	}
 	if len(pinPlaces) > 0 {
 		results.bias = new(g.places[pinPlaces[0]].GetPoint())
 	}
 	if len(query.words) > 0 {
-		g.matchQuery(results, query.words)
+		g.matchQuery(results, query.words, 0)
+	}
+	if results.matchCount == 0 {
+		for _, index := range pinPlaces {
+			results.add(index, scoreExact)
+		}
 	}
 	return results.listPlaces()
 }
 
-// matchQuery reads words both as one name, and as a name qualified by a city.
-func (g *Gazetteer) matchQuery(results *ranking, words []string) {
-	city, otherWords := g.extractCity(words)
-	if city == nil {
-		g.matchWordRanges(results, words)
+// matchQuery reads words as one name, then as a name qualified by a city, then as an address that contains a name.
+// cityCount is the number of cities already taken from the query.
+func (g *Gazetteer) matchQuery(results *ranking, words []string, cityCount int) {
+	if g.matchName(results, words) {
 		return
 	}
-	g.matchName(results, words, 0)
-	results.city = city
-	g.matchWordRanges(results, otherWords)
-}
-
-// extractCity finds the last city that words name, and returns it with the words before it, or else those after it.
-// It returns nil when words name no city, or nothing but a city.
-func (g *Gazetteer) extractCity(words []string) (*Place, []string) {
-	for end := len(words); end > 0; end-- {
-		for start := max(0, end-2); start < end; start++ {
-			spelling := strings.Join(words[start:end], "")
-			matches := g.cityNames.findByKey(foldSpelling(spelling))
-			// In "Mysore Road" the city is part of a street's name.
-			if len(matches) == 0 || end < len(words) && words[end] == "road" {
-				continue
-			}
-			if start == 0 && end == len(words) {
-				return nil, nil
-			}
-			city := slices.MaxFunc(matches, func(a, b nameEntry) int {
-				return g.places[a.placeIndex].Prominence - g.places[b.placeIndex].Prominence
-			})
-			if start > 0 {
-				return &g.places[city.placeIndex], words[:start]
-			}
-			return &g.places[city.placeIndex], words[end:]
+	if city, otherWords := g.extractCity(words); city != nil && cityCount < maxCityCount {
+		previousCity, previousCount := results.city, results.matchCount
+		results.city = city
+		g.matchQuery(results, otherWords, cityCount+1)
+		// A small town's name may be a word of the locality's name by chance.
+		if city.Population >= minLargeCityPopulation && results.matchCount > previousCount {
+			return
 		}
+		results.city = previousCity
 	}
-	return nil, nil
+	g.matchWordRanges(results, words)
 }
 
-// matchWordRanges matches words as a whole, and each shorter range of them at a penalty for the words left out.
-func (g *Gazetteer) matchWordRanges(results *ranking, words []string) {
-	g.matchName(results, words, 0)
-	nameWordCount := countNameWords(words)
-	for start := range words {
-		for end := start + 1; end <= len(words); end++ {
-			part := words[start:end]
-			omittedCount := len(words) - len(part)
-			isNumberedSector := len(part) == 2 && part[0] == "sector" && isNumber(part[1])
-			if omittedCount == 0 || !hasDistinctiveWord(part) && !isNumberedSector {
-				continue
-			}
-			penalty := float64(omittedCount) * penaltyOmittedWord
-			if countNameWords(part) < nameWordCount || isNumberedSector {
-				g.matchAddressPart(results, part, penalty+penaltyAddressPart)
-			} else {
-				g.matchCompleteName(results, newNameEntry(0, part), penalty)
-			}
-		}
-	}
-}
-
-// matchName matches words as a complete name, and as the start of one.
-func (g *Gazetteer) matchName(results *ranking, words []string, penalty float64) {
+// matchName matches words as a name or the start of one, and reports whether they are a curated place's name.
+func (g *Gazetteer) matchName(results *ranking, words []string) bool {
+	previousCount := results.matchCount
 	typed := newNameEntry(0, words)
-	g.matchCompleteName(results, typed, penalty)
-	results.addEntries(g.majorNames.findByPrefix(typed.key), typed, scorePrefix-penalty)
-	if len(typed.key) >= minMinorPrefixLength {
-		results.addEntries(g.minorNames.findByPrefix(typed.key), typed, scorePrefix-penalty)
+	isCurated := g.matchExactly(results, typed, 0, acceptAny)
+	if len(words) > 2 && isNumberedDivision(words[:2]) {
+		// "Sector 12 Dwarka" is indexed as "Dwarka Sector 12".
+		isCurated = g.matchExactly(results, newNameEntry(0, slices.Concat(words[2:], words[:2])), 0, acceptAny) || isCurated
 	}
+	g.matchPrefix(results, typed)
+	if isCurated {
+		return true
+	}
+	if results.matchCount == previousCount && measureDistinctiveLength(words) >= minPrefixTypoLength {
+		g.curatedNames.visitSimilarPrefixes(typed.key, func(entry *nameEntry) {
+			results.addEntry(entry, typed, scorePrefix-penaltyTypo)
+		})
+	}
+	g.matchTypos(results, words, 0, acceptAny)
+	return false
 }
 
-// matchCompleteName matches typed exactly, and with typos.
-func (g *Gazetteer) matchCompleteName(results *ranking, typed nameEntry, penalty float64) {
-	results.addEntries(g.majorNames.findByKey(typed.key), typed, scoreExact-penalty)
-	results.addEntries(g.minorNames.findByKey(typed.key), typed, scoreExact-penalty)
-	addSimilar := func(entry *nameEntry, editCount int) {
-		results.addEntry(entry, typed, scoreExact-penalty-float64(editCount)*penaltyTypo)
-	}
-	if len(typed.key) >= minTwoTypoLength {
-		g.majorNames.visitSimilar(typed.key, 2, addSimilar)
-	} else if len(typed.key) >= minMajorTypoLength {
-		g.majorNames.visitSimilar(typed.key, 1, addSimilar)
-	}
-	if len(typed.key) >= minMinorTypoLength {
-		g.minorNames.findByPrefix(typed.key[:2]).visitSimilar(typed.key, 1, addSimilar)
-	}
-}
+// entryFilter selects the names that a match may add.
+type entryFilter func(entry *nameEntry) bool
 
-// matchAddressPart matches words that stand among unknown ones, as in "Green View Apartments, Whitefield".
-// Only a curated place counts, since almost any word is the name of some village.
-func (g *Gazetteer) matchAddressPart(results *ranking, words []string, penalty float64) {
-	typed := newNameEntry(0, words)
-	for _, entry := range g.majorNames.findByKey(typed.key) {
-		place := &g.places[entry.placeIndex]
-		if place.IsCurated && place.Kind != api.PlaceKindCity && !entry.isFragment {
-			results.addEntry(&entry, typed, scoreExact-penalty)
+func acceptAny(*nameEntry) bool { return true }
+
+// matchExactly adds the places that have typed as a name, and reports whether one of them is curated.
+func (g *Gazetteer) matchExactly(results *ranking, typed nameEntry, penalty float64, isAccepted entryFilter) bool {
+	isCurated := false
+	for _, tier := range g.listNameTiers() {
+		entries := tier.names.findByKey(typed.key)
+		for index := range entries {
+			entry := &entries[index]
+			if isAccepted(entry) && results.addEntry(entry, typed, scoreExact-penalty) {
+				isCurated = isCurated || g.places[entry.placeIndex].IsCurated && !entry.isFragment
+			}
 		}
+	}
+	return isCurated
+}
+
+func (g *Gazetteer) matchPrefix(results *ranking, typed nameEntry) {
+	for _, tier := range g.listNameTiers() {
+		if len(typed.key) < tier.minPrefixLength {
+			continue
+		}
+		for _, entry := range tier.names.findByPrefix(typed.key) {
+			if tier.foldsPrefixes || strings.HasPrefix(entry.spelling, typed.spelling) {
+				results.addEntry(&entry, typed, scorePrefix)
+			}
+		}
+	}
+}
+
+func (g *Gazetteer) matchTypos(results *ranking, words []string, penalty float64, isAccepted entryFilter) {
+	length := measureDistinctiveLength(words)
+	if length < minOneTypoLength || results.typoScanCount == maxTypoScanCount {
+		return
+	}
+	results.typoScanCount++
+	typed := newNameEntry(0, words)
+	for _, tier := range g.listNameTiers() {
+		if len(typed.key) < tier.minTypoLength {
+			continue
+		}
+		maxEditCount := 1
+		if length >= minTwoTypoLength {
+			maxEditCount = tier.maxEditCount
+		}
+		candidates := tier.names.findByPrefix(typed.key[:tier.exactPrefixLength])
+		candidates.visitSimilar(typed.key, maxEditCount, func(entry *nameEntry, editCount int) {
+			if isAccepted(entry) {
+				results.addEntry(entry, typed, scoreExact-penalty-float64(editCount)*penaltyTypo)
+			}
+		})
 	}
 }
