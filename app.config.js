@@ -1,4 +1,4 @@
-const { withAndroidManifest } = require('expo/config-plugins');
+const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 
 const { version } = require('./package.json');
 
@@ -16,6 +16,14 @@ function withMapKeyCheck(config) {
   });
 }
 
+/** expo-notifications adds the remote push entitlement, but the app shows only local notifications. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 module.exports = {
   name: 'Thikana',
   slug: 'thikana',
@@ -28,6 +36,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP only to a development server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APPLICATION_ID,
@@ -44,7 +54,9 @@ module.exports = {
     ],
   },
   plugins: [
+    // Plugins change the native files in reverse order, so these two act last.
     withMapKeyCheck,
+    withoutPushEntitlement,
     ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: PANEL_COLOR }],
     [

@@ -5,11 +5,14 @@ import { mkdirSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const SERVER_BINARY = path.join(ROOT_DIRECTORY, 'dist', 'dev-server');
 const EXPO_CLI = path.join(ROOT_DIRECTORY, 'node_modules', 'expo', 'bin', 'cli');
+
+const METRO_POLL_INTERVAL_MS = 250;
 
 const environment = {
   // The phone reaches the server over the LAN, so it listens on every interface.
@@ -69,6 +72,15 @@ function startMetro(expoArguments, apiUrl, stdio) {
   startChild(process.execPath, [EXPO_CLI, 'start', ...expoArguments], { env, stdio }).on('exit', stopChildren);
 }
 
+async function waitForMetro(port) {
+  const isAnswering = () =>
+    fetch(`http://localhost:${port}/status`).then(
+      (response) => response.ok,
+      () => false,
+    );
+  while (!isStopping && !(await isAnswering())) await sleep(METRO_POLL_INTERVAL_MS);
+}
+
 function findLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
@@ -87,7 +99,9 @@ if (apiPort && !isStopping) {
 
   startMetro(['--port', PREVIEW_PORT, '--localhost', 'dev/preview'], loopbackApiUrl, ['ignore', 'ignore', 'inherit']);
   startMetro(['--port', METRO_PORT, '--dev-client'], phoneApiUrl, 'inherit');
-  console.log(`
+  await Promise.all([waitForMetro(PREVIEW_PORT), waitForMetro(METRO_PORT)]);
+  if (!isStopping)
+    console.log(`
   Browser preview      http://localhost:${PREVIEW_PORT}
   Metro for the phone  http://${lanAddress}:${METRO_PORT}
   API                  ${loopbackApiUrl} (the phone uses ${phoneApiUrl})

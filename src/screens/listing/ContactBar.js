@@ -1,14 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/common/Button';
 import Footer from '../../components/common/Footer';
-import { sizes, spacing } from '../../theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
+import { spacing } from '../../theme';
 import useContactActions from './useContactActions';
 
 const ContactBar = ({ listing }) => {
-  const { width, fontScale } = useWindowDimensions();
   const { callOwner, isCalling, messageOwner, startNavigation } = useContactActions(listing);
-  const hasIcons = width / fontScale >= sizes.narrowWindow;
+  const hasIcons = !useIsNarrowWindow();
 
   return (
     <Footer>

@@ -1,11 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/common/Card';
 import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
-import { colors, sizes, spacing } from '../../theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
+import { colors, spacing } from '../../theme';
 import { FACING_OPTIONS, FURNISHING_OPTIONS, getOptionLabel, PARKING_OPTIONS } from '../../utils/listingOptions';
 import { formatBedrooms, formatSharing } from '../../utils/listingText';
+
+// About this many characters of the columns' longest texts fit in one row of a 390-point window.
+const MAX_ROW_CHARACTERS = 38;
 
 function listFacts(listing) {
   return [
@@ -17,15 +21,11 @@ function listFacts(listing) {
   ].filter((fact) => fact.value);
 }
 
-// About this many characters of the columns' longest texts fit in one row of a 390-point window.
-const MAX_ROW_CHARACTERS = 38;
-
 /** One row of facts, or a grid of two columns when the row would not fit. */
 const KeyFacts = ({ listing }) => {
-  const { width, fontScale } = useWindowDimensions();
   const facts = listFacts(listing);
   const rowCharacters = facts.reduce((sum, { name, value }) => sum + Math.max(name.length, value.length), 0);
-  const isGrid = width < sizes.narrowWindow || rowCharacters * fontScale > MAX_ROW_CHARACTERS;
+  const isGrid = useIsNarrowWindow() || rowCharacters > MAX_ROW_CHARACTERS;
 
   return (
     <Card style={styles.facts}>
