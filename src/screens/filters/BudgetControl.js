@@ -71,6 +71,8 @@ const BudgetControl = ({ title, draft, onDragChange }) => {
             key={field}
             label={label}
             placeholder={placeholder}
+            // The parsed amount takes the hint's line, so the controls below stay still.
+            hint="Per month"
             value={draft.budgetTexts[field]}
             error={draft.budgetErrors[field]}
             onChangeText={(text) => draft.changeBudget(field, text)}

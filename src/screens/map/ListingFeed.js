@@ -21,6 +21,11 @@ const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRef
     isRestoredRef.current = true;
   };
 
+  const handleScroll = ({ nativeEvent }) => {
+    // A list that has just left the screen has no size, and reports an offset of 0.
+    if (nativeEvent.layoutMeasurement.height > 0) onOffsetChange(Math.max(0, nativeEvent.contentOffset.y));
+  };
+
   const handleRefresh = async () => {
     setIsRefreshing(true);
     await onRefresh();
@@ -46,7 +51,7 @@ const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRef
         />
       }
       onContentSizeChange={handleContentSizeChange}
-      onScroll={({ nativeEvent }) => onOffsetChange(Math.max(0, nativeEvent.contentOffset.y))}
+      onScroll={handleScroll}
     />
   );
 };

@@ -11,7 +11,7 @@ const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOp
 
   return (
     <View style={styles.row}>
-      {onCompare ? (
+      {onCompare && (
         <Button
           title="Compare"
           icon={isNarrow ? undefined : 'stats-chart'}
@@ -21,8 +21,6 @@ const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOp
           onPress={onCompare}
           style={styles.compareButton}
         />
-      ) : (
-        <View style={styles.spacer} />
       )}
       <Button
         title={listings.length > 0 ? `List · ${countText}` : 'List'}
@@ -51,13 +49,12 @@ const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOp
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: spacing.xs,
-    justifyContent: 'space-between',
+    gap: spacing.sm,
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  spacer: { pointerEvents: 'none', width: sizes.touchTarget },
-  compareButton: { backgroundColor: colors.card },
+  compareButton: { backgroundColor: colors.card, marginRight: 'auto' },
   listButton: { flexShrink: 1 },
   spinner: {
     backgroundColor: colors.card,

@@ -8,6 +8,8 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 /** The cards of a selection, one to a page of `pageWidth`. A swipe calls `onIndexChange`. */
 const PreviewCarousel = ({ selection: { listings, index }, pageWidth, onIndexChange, onOpen }) => {
   const handleScroll = ({ nativeEvent }) => {
+    // A list that has just left the screen has no size, and reports an offset of 0.
+    if (nativeEvent.layoutMeasurement.width === 0) return;
     const pageIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
     if (pageIndex !== index && listings[pageIndex]) onIndexChange(pageIndex);
   };
