@@ -18,7 +18,7 @@ func TestSavedSearchKeepsItsAreaAndFilters(t *testing.T) {
 	renter := startServer(t).signIn("Renter")
 	const filters = `{"bedrooms": [4, 2], "maxRent": 30000, "parking": "two_wheeler", "availableBy": "2090-03-15"}`
 
-	renter.saveSearch(object{"name": "  घर near O'Neil's ", "filters": json.RawMessage(filters)})
+	renter.saveSearch(object{"name": "  घर near\nO'Neil's ", "filters": json.RawMessage(filters)})
 
 	actual := renter.listSavedSearches()[0]
 	actualFilters, err := json.Marshal(actual.Filters)
@@ -77,6 +77,16 @@ func TestSavedSearchNamesTheInvalidField(t *testing.T) {
 		body := renter.put("/searches/"+uuid.NewString(), buildSearchInput(testCase.overrides)).requireError(http.StatusBadRequest)
 		assert.Contains(t, body.FieldErrors, testCase.expectedField)
 	}
+}
+
+func TestSearchOfVanishingAreaKeepsTheAreaIndexWritable(t *testing.T) {
+	server := startServer(t)
+	saved := server.signIn("Renter").saveSearch(object{"bbox": api.BoundingBox{0, 0, 1e-200, 1e-200}})
+
+	// This many rows split an index page.
+	server.copySearch(saved, 500)
+
+	assert.Equal(t, api.BoundingBox{0, 0, 0, 0}, saved.Bbox)
 }
 
 func TestAnotherUserCannotReachASavedSearch(t *testing.T) {

@@ -63,6 +63,17 @@ func (c *testClient) saveSearch(overrides object) api.SavedSearch {
 	return decodeBody[api.SavedSearch](c.put("/searches/"+uuid.NewString(), buildSearchInput(overrides)))
 }
 
+// copySearch inserts copyCount copies of source, past the limit for one user.
+func (s *testServer) copySearch(source api.SavedSearch, copyCount int) {
+	s.t.Helper()
+	_, err := s.Services.Pool.Exec(s.t.Context(), `
+		INSERT INTO saved_searches
+		SELECT duplicate.* FROM saved_searches, generate_series(1, $2) AS number,
+			jsonb_populate_record(saved_searches, jsonb_build_object('id', gen_random_uuid(), 'name', number::text)) AS duplicate
+		WHERE saved_searches.id = $1`, source.ID, copyCount)
+	require.NoError(s.t, err)
+}
+
 func (c *testClient) listSavedSearches() []api.SavedSearch {
 	c.t.Helper()
 	return decodeBody[api.SavedSearchList](c.get("/searches")).Searches

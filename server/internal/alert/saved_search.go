@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"math"
 	"slices"
 	"strings"
 
@@ -18,8 +19,9 @@ import (
 )
 
 const (
-	maxSavedSearchCount = 20
-	savedSearchColumns  = `id, name, ARRAY[south, west, north, east] AS bbox, filters, alerts_on, last_alerted_at, created_at`
+	maxSavedSearchCount    = 20
+	minCoordinateMagnitude = 1e-9
+	savedSearchColumns     = `id, name, ARRAY[south, west, north, east] AS bbox, filters, alerts_on, last_alerted_at, created_at`
 )
 
 var (
@@ -41,11 +43,11 @@ func (s *Service) ListSavedSearches(ctx context.Context, userID uuid.UUID) ([]ap
 
 // SaveSearch creates the search, or replaces the user's search with that id.
 func (s *Service) SaveSearch(ctx context.Context, userID, id uuid.UUID, input api.SavedSearchInput) (api.SavedSearch, error) {
-	name := strings.TrimSpace(input.Name)
+	name := strings.Join(strings.Fields(input.Name), " ")
 	if name == "" {
 		return api.SavedSearch{}, errBlankName
 	}
-	criteria, err := search.BuildCriteria(input.Bbox, input.Filters)
+	criteria, err := search.BuildCriteria(flushToZero(input.Bbox), input.Filters)
 	if err != nil {
 		return api.SavedSearch{}, err
 	}
@@ -78,6 +80,18 @@ func (s *Service) SetAlertsOn(ctx context.Context, userID, id uuid.UUID, alertsO
 func (s *Service) DeleteSavedSearch(ctx context.Context, userID, id uuid.UUID) error {
 	err := s.pool.QueryRow(ctx, `DELETE FROM saved_searches WHERE id = $1 AND user_id = $2 RETURNING id`, id, userID).Scan(nil)
 	return translateWriteError(err)
+}
+
+// flushToZero replaces each coordinate below minCoordinateMagnitude with 0. The area of a box such as
+// 1e-200 by 1e-200 underflows, which fails a page split of saved_searches_area for any user.
+func flushToZero(bbox api.BoundingBox) api.BoundingBox {
+	flushed := slices.Clone(bbox)
+	for index, degrees := range flushed {
+		if math.Abs(degrees) < minCoordinateMagnitude {
+			flushed[index] = 0
+		}
+	}
+	return flushed
 }
 
 // checkSearchLimit locks the user's row until tx ends, so that simultaneous saves are counted in turn.
