@@ -70,7 +70,7 @@ test('My Listings while loading, failing, offline and empty', async ({ phone, ap
   await capture('my-listings-offline');
   await phone.page.unrouteAll();
   await phone.setOffline(false);
-  await expect(phone.getText('Nothing on the map yet')).toBeVisible();
+  await expect(phone.getText('No active listings')).toBeVisible();
   await capture('my-listings-empty');
 });
 

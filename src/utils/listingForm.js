@@ -7,6 +7,7 @@ export const MAX_PHOTO_COUNT = 10;
 /** The API's limits in code points, which apply to a draft too. */
 export const MAX_TEXT_LENGTHS = { description: 1000, buildingName: 80, contactPhone: 60 };
 
+const TEXT_FIELD_NAMES = { description: 'description', buildingName: 'building name', contactPhone: 'number' };
 const AMOUNT_FIELDS = ['rent', 'deposit', 'maintenance'];
 const AREA_PATTERN = /^(\d{1,9})(?:\.\d{1,2})?(?:sq\.?(?:ft|feet)\.?|sft|squarefeet)?$/;
 
@@ -72,7 +73,8 @@ export function findInputErrors(form) {
   for (const field of AMOUNT_FIELDS) messages[field] = parseAmount(form[field]).error;
   for (const [field, maxLength] of Object.entries(MAX_TEXT_LENGTHS)) {
     const excessCount = countCharacters(form[field]) - maxLength;
-    if (excessCount > 0) messages[field] = `Shorten this by ${formatCount(excessCount, 'character')}`;
+    if (excessCount > 0)
+      messages[field] = `Shorten the ${TEXT_FIELD_NAMES[field]} by ${formatCount(excessCount, 'character')}`;
   }
   return Object.fromEntries(Object.entries(messages).filter(([, message]) => message));
 }

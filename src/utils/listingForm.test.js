@@ -37,7 +37,7 @@ test('the hidden area of a PG is not an error', () => {
 
 test('the description limit counts code points', () => {
   expect(findInputErrors(fillForm({ description: '🏠'.repeat(1002) }))).toEqual({
-    description: 'Shorten this by 2 characters',
+    description: 'Shorten the description by 2 characters',
   });
 });
 

@@ -25,12 +25,10 @@ const ListingOverview = ({ listing, children }) => {
       />
       <View style={styles.texts}>
         {listing.rent === null ? <Text variant="section">No rent yet</Text> : <RentLabel listing={listing} />}
-        <Text variant="strong">{formatListingTitle(listing)}</Text>
-        {listing.buildingName ? (
-          <Text variant="caption" numberOfLines={1}>
-            {listing.buildingName}
-          </Text>
-        ) : null}
+        <Text variant="strong" numberOfLines={listing.buildingName ? 1 : undefined}>
+          {formatListingTitle(listing)}
+          {listing.buildingName ? <Text variant="caption"> · {listing.buildingName}</Text> : null}
+        </Text>
         <Text variant="caption">{describeLocation(listing)}</Text>
         {children}
       </View>

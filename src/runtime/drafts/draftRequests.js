@@ -110,7 +110,7 @@ export function createDraftRequests(account, storage, uploads) {
     await storage.updateDraft(id, { isPublishUnconfirmed: true, fieldErrors: {} });
     try {
       const listing = await listings.publishListing(id);
-      await storage.updateDraft(id, { isPublishUnconfirmed: false, version: listing.version });
+      await storage.updateDraft(id, { isPublishUnconfirmed: false, isPublished: true, version: listing.version });
       await cacheOwnedListing(account, id, listing);
       return listing;
     } catch (error) {

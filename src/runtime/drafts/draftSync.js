@@ -15,11 +15,9 @@ export function createDraftSync(account, storage, uploads) {
   const openDraftIds = new Set();
   let retryTimer;
 
-  const waitUntilIdle = (id) => Promise.allSettled([lastTasks.get(id)]);
-
   /** Runs `task` after the draft's earlier tasks, so that two saves never carry the same version. */
   function runExclusively(id, task) {
-    lastTasks.set(id, waitUntilIdle(id).then(task));
+    lastTasks.set(id, Promise.allSettled([lastTasks.get(id)]).then(task));
     return lastTasks.get(id);
   }
 
@@ -70,7 +68,9 @@ export function createDraftSync(account, storage, uploads) {
 
   return {
     syncDrafts,
-    waitUntilIdle,
+
+    /** Resolves once the draft's waiting changes have had an attempt, and it has no request in flight. */
+    flushDraft: (id) => runExclusively(id, () => syncDraft(id)),
 
     /** Marks the draft as open in the editor, and returns the function that closes it and syncs it. */
     holdDraft(id) {

@@ -16,6 +16,9 @@ const PUBLISH_ROUTE = `POST /listings/${LISTING_ID}/publish`;
 const listStored = (device, ...fields) =>
   [...device.backend.listings.values()].map((listing) => fields.map((field) => listing[field]));
 
+const listWriteRoutes = (device) =>
+  device.server.requests.map(({ route }) => route).filter((route) => !route.startsWith('GET'));
+
 async function reconnect(device) {
   device.setOnline(true);
   await waitForRequests();
@@ -95,6 +98,18 @@ describe('a draft', () => {
     await device.editListing({ rent: '18k' });
 
     expect(device.listDrafts()).toMatchObject([{ version: 1, form: { rent: '19k' } }]);
+  });
+
+  test('that changes while it is being published leaves the live listing alone', async () => {
+    const device = await openOwnerDevice();
+    device.backend.interceptOnce(PUBLISH_ROUTE, async (handle) => {
+      await device.drafts.updateForm(LISTING_ID, { rent: '19k' });
+      return handle();
+    });
+
+    await device.editListing({ rent: '18k' }, device.drafts.publishDraft);
+
+    expect(listStored(device, 'status', 'rent')).toEqual([['active', 18000]]);
   });
 
   test("waits for the account's next sign-in after a 401", async () => {
@@ -217,7 +232,7 @@ describe('an edit to a published listing', () => {
     await device.editListing({ rent: '30k' }, (id) => device.drafts.addPhotos(id, 'library'));
     await waitForRetries();
 
-    expect(device.server.requests.filter(({ route }) => !route.startsWith('GET'))).toEqual([]);
+    expect(listWriteRoutes(device)).toEqual([]);
     expect(device.listDrafts()[0].form.rent).toBe('30k');
   });
 
@@ -240,6 +255,16 @@ describe('an edit to a published listing', () => {
     await reconnect(device);
 
     expect(listStored(device, 'rent')).toEqual([[30000]]);
+  });
+
+  test('that is waiting goes out before a later Resume', async () => {
+    const device = await openDevice({ listing: buildOwnedListing({ status: 'paused' }), isOnline: false });
+    await device.editListing({ rent: '30k' }, device.drafts.submitChanges);
+    await device.runtime.session.getAccount().writeQueue.enqueue('resumeListing', { listingId: LISTING_ID });
+
+    await reconnect(device);
+
+    expect(listWriteRoutes(device)).toEqual([SAVE_ROUTE, `POST /listings/${LISTING_ID}/resume`]);
   });
 
   test('that is refused later keeps its text, and the owner is told', async () => {

@@ -52,7 +52,7 @@ export async function openDrafts(account) {
     holdDraft: sync.holdDraft,
     publishDraft: sync.publishDraft,
     submitChanges: sync.submitChanges,
-    waitUntilIdle: sync.waitUntilIdle,
+    flushDraft: sync.flushDraft,
 
     /** Starts a blank draft, which is dropped unless it is changed. */
     async createDraft(id, prefilledFields) {

@@ -6,6 +6,8 @@ function buildTransition(methodName, successMessage, failureMessage) {
   return {
     failureMessage,
     async send(account, { listingId }) {
+      // A waiting edit goes first, so that Resume and Renew do not alert renters to the old rent.
+      await account.drafts.flushDraft(listingId);
       await cacheOwnedListing(account, listingId, await account.services.listings[methodName](listingId));
       showSuccessToast(successMessage);
     },
@@ -22,7 +24,7 @@ export default {
     failureMessage: "Couldn't delete your listing",
     async send(account, { listingId }) {
       // A first save that is still in flight would create the listing after its deletion.
-      await account.drafts.waitUntilIdle(listingId);
+      await account.drafts.flushDraft(listingId);
       try {
         await account.services.listings.deleteListing(listingId);
       } catch (error) {

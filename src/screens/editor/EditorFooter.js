@@ -7,10 +7,10 @@ import { useIsOnline } from '../../hooks/useRuntime';
 import { radius, sizes, spacing } from '../../theme';
 import { STEPS } from './steps';
 
-const EditorFooter = ({ editor, isPublished }) => {
+const EditorFooter = ({ editor }) => {
   const isOnline = useIsOnline();
   const isLastStep = editor.stepIndex === STEPS.length - 1;
-  const canPublish = isLastStep && !isPublished;
+  const canPublish = isLastStep && !editor.isEditingPublished;
 
   return (
     <>
@@ -27,8 +27,8 @@ const EditorFooter = ({ editor, isPublished }) => {
           <IconButton label="Back" icon="chevron-back" onPress={editor.goBack} style={styles.back} />
         )}
         <Button
-          title={isPublished ? 'Save changes' : 'Save draft'}
-          variant={isPublished && isLastStep ? 'primary' : 'secondary'}
+          title={editor.isEditingPublished ? 'Save changes' : 'Save draft'}
+          variant={editor.isEditingPublished && isLastStep ? 'primary' : 'secondary'}
           isLoading={editor.isSaving}
           disabled={editor.isPublishing}
           onPress={editor.save}

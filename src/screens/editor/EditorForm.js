@@ -15,7 +15,7 @@ const EditorForm = ({ draft }) => {
   return (
     <>
       <EditorHeader
-        title={draft.isPublished ? 'Edit listing' : 'New listing'}
+        title={editor.isEditingPublished ? 'Edit listing' : 'New listing'}
         stepIndex={editor.stepIndex}
         invalidSteps={listInvalidSteps(editor.errors)}
         onOpenStep={editor.openStep}
@@ -29,7 +29,7 @@ const EditorForm = ({ draft }) => {
           <Component draft={draft} form={draft.form} errors={editor.errors} onChange={editor.updateForm} />
         </ScrollContent>
       </View>
-      <EditorFooter editor={editor} isPublished={draft.isPublished} />
+      <EditorFooter editor={editor} />
       {editor.isDiscardOpen && (
         <ConfirmSheet
           title="Discard your changes?"

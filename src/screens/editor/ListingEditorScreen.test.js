@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { ErrorResponse } from '../../testing/fakeServer';
 import { createFakeLocation } from '../../testing/mapFakes';
@@ -55,6 +56,15 @@ describe('a new listing', () => {
 });
 
 describe('the steps', () => {
+  test("Android's Back button opens the previous step", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openEditor('draft', 'Price');
+
+    act(() => addListener.mock.calls.reverse().some(([, handleBack]) => handleBack()));
+
+    expect(screen.getByText('Step 2 of 5')).toBeVisible();
+  });
+
   test('a PG asks for gender, sharing and meals in place of bedrooms', async () => {
     const app = await openEditor('draft', 'Basics');
 
@@ -173,6 +183,18 @@ describe('Publish', () => {
 
     expect(screen.getByText('Enter one amount, not a range')).toBeVisible();
     expect(app.server.listRequests(PUBLISH_ROUTE)).toEqual([]);
+  });
+
+  test('that fails after the editor has closed tells the owner', async () => {
+    const app = await openEditor('draft', 'Contact');
+    let refuse;
+    app.backend.interceptOnce(PUBLISH_ROUTE, () => new Promise((resolve) => (refuse = resolve)));
+    await app.press('Publish');
+    await app.press('Close editor');
+
+    await act(async () => refuse(buildFieldRefusal({ rent: 'Bad rent' })));
+
+    expect(await screen.findByText("Couldn't publish. Bad rent")).toBeOnTheScreen();
   });
 
   test("after another phone's edit leads to both drafts", async () => {

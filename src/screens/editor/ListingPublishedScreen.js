@@ -34,7 +34,7 @@ const ListingPublishedScreen = ({ navigation, route }) => {
             Your listing is live
           </Text>
           <Text color={colors.onDarkSecondary} align="center">
-            Renters can find it on the map until {formatDate(listing.expiresAt)}. Their enquiries will appear in Leads.
+            {`It is on the map until ${formatDate(listing.expiresAt)}.\nEnquiries will appear in Leads.`}
           </Text>
         </View>
         <Card isFlush>

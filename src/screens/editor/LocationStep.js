@@ -1,17 +1,15 @@
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../components/common/Card';
-import Chip from '../../components/common/Chip';
-import Divider from '../../components/common/Divider';
 import Field from '../../components/common/Field';
 import Input from '../../components/common/Input';
-import ListRow from '../../components/common/ListRow';
+import Text from '../../components/common/Text';
 import PinMap from '../../components/map/PinMap';
 import useLocateUser from '../../hooks/useLocateUser';
-import { colors, spacing } from '../../theme';
 import { ownerSizes } from '../../theme/owner';
 import CoordinatesSheet from './CoordinatesSheet';
 import LocalityChoice from './LocalityChoice';
+import LocationSources from './LocationSources';
 import PlaceSearchModal from './PlaceSearchModal';
 
 const LocationStep = ({ form, errors, onChange }) => {
@@ -33,57 +31,24 @@ const LocationStep = ({ form, errors, onChange }) => {
 
   return (
     <>
-      {point ? (
-        <>
-          <Field hint="Tap the map to put the pin on your building." error={errors.lat}>
-            <View style={styles.chips}>
-              <Chip title="Search" label="Search for the area" icon="search" onPress={() => setOpenDialog('search')} />
-              <Chip
-                title={isLocating ? 'Locating…' : "I'm here"}
-                label="I'm there now"
-                icon="locate"
-                onPress={handleLocate}
-              />
-              <Chip
-                title="Paste"
-                label="Paste coordinates"
-                icon="clipboard-outline"
-                onPress={() => setOpenDialog('paste')}
-              />
-            </View>
+      <Field error={errors.lat}>
+        <LocationSources
+          isCompact={point !== undefined}
+          isLocating={isLocating}
+          onSearch={() => setOpenDialog('search')}
+          onLocate={handleLocate}
+          onPaste={() => setOpenDialog('paste')}
+        />
+        {point && (
+          <>
+            <Text variant="label">Tap the map to put the pin on your building.</Text>
             <Card isFlush>
               <PinMap point={point} onChange={(newPoint) => movePin(newPoint, form.localityId)} style={styles.map} />
             </Card>
-          </Field>
-          <LocalityChoice form={form} onChange={onChange} />
-        </>
-      ) : (
-        <Field error={errors.lat}>
-          <Card isFlush>
-            <ListRow
-              icon="search"
-              title="Search for the area"
-              subtitle="A locality, a landmark or a PIN code"
-              onPress={() => setOpenDialog('search')}
-            />
-            <Divider />
-            <ListRow
-              icon="locate"
-              title="I'm there now"
-              subtitle="Use this phone's location"
-              accessory={isLocating ? <ActivityIndicator color={colors.action} /> : undefined}
-              onPress={handleLocate}
-            />
-            <Divider />
-            <ListRow
-              icon="clipboard-outline"
-              title="Paste coordinates"
-              subtitle="Or a link from your maps app"
-              onPress={() => setOpenDialog('paste')}
-            />
-          </Card>
-        </Field>
-      )}
+          </>
+        )}
+      </Field>
+      {point && <LocalityChoice form={form} onChange={onChange} />}
       <Input
         label="Building or society (optional)"
         hint="Helps renters find the gate."
@@ -103,7 +68,6 @@ const LocationStep = ({ form, errors, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
   map: { height: ownerSizes.editorMap },
 });
 

@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useRuntime';
 import { colors, radius, spacing } from '../../theme';
 import { isSharedType } from '../../utils/listingOptions';
 import { formatRentPeriod } from '../../utils/listingText';
-import { formatRupees } from '../../utils/money';
+import { formatRupees, formatShortRupees } from '../../utils/money';
 
 function buildCompareParams({ localityId, type, bedrooms, isRoomKitchen, sharingCount }) {
   const size = isSharedType(type) ? { sharingCount } : { bedrooms, isRoomKitchen };
@@ -37,8 +37,8 @@ const MedianRentPanel = ({ form }) => {
         </Text>
       </Text>
       <Text variant="caption" color={colors.onDarkSecondary}>
-        {locality.listingCount} similar homes in {locality.name} ask {formatRupees(locality.minRent)} to{' '}
-        {formatRupees(locality.maxRent)}
+        {locality.listingCount} similar homes in {locality.name} ask {formatShortRupees(locality.minRent)} to{' '}
+        {formatShortRupees(locality.maxRent)}
       </Text>
     </View>
   );

@@ -21,12 +21,17 @@ const PriceStep = ({ form, errors, onChange }) => {
     onChangeText: (text) => onChange({ [field]: text }),
   });
 
+  // Every amount has a hint. Otherwise its parsed value vanishes on blur, and the next control moves under the tap.
   return (
     <>
-      <AmountInput label={isSharedType(form.type) ? 'Monthly rent per bed' : 'Monthly rent'} {...bindAmount('rent')} />
+      <AmountInput
+        label={isSharedType(form.type) ? 'Monthly rent per bed' : 'Monthly rent'}
+        hint="Such as 18,000 or 18k."
+        {...bindAmount('rent')}
+      />
       <MedianRentPanel form={form} />
       <View style={styles.deposit}>
-        <AmountInput label="Deposit" {...bindAmount('deposit')} />
+        <AmountInput label="Deposit" hint="Refunded when the renter leaves." {...bindAmount('deposit')} />
         {rent > 0 && (
           <View role="radiogroup" aria-label="Deposit in months" style={styles.shortcuts}>
             {DEPOSIT_MONTH_COUNTS.map((monthCount) => (

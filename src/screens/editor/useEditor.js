@@ -32,41 +32,45 @@ export default function useEditor(draft) {
   function showErrors(fieldErrors) {
     const [firstInvalidStep] = listInvalidSteps(fieldErrors);
     openStep(firstInvalidStep);
-    // The field can be below the fold, or on the step that is already open.
-    const errorCount = Object.keys(fieldErrors).length;
-    showInfoToast(errorCount === 1 ? 'One thing needs a fix' : `${errorCount} things need a fix`);
+    // The field can be scrolled out of view.
+    const messages = Object.values(fieldErrors);
+    showInfoToast(
+      messages.length === 1 ? `One thing to fix. ${messages[0]}` : `${messages.length} things to fix, marked in red`,
+    );
   }
 
+  // The owner can close the editor during a slow upload, so each outcome also has a toast.
   function handleFailure(error) {
-    if (isConflict(error)) openTab('MyListings', { status: 'draft' });
-    else if (Object.keys(error.fieldErrors ?? {}).length > 0) showErrors(error.fieldErrors);
-    else showErrorToast(error.message);
+    const isEditorOpen = navigation.isFocused();
+    if (isConflict(error)) {
+      if (isEditorOpen) openTab('MyListings', { status: 'draft' });
+    } else if (isEditorOpen && Object.keys(error.fieldErrors ?? {}).length > 0) {
+      showErrors(error.fieldErrors);
+    } else {
+      showErrorToast(`${draft.isPublished ? "Couldn't save your changes" : "Couldn't publish"}. ${error.message}`);
+    }
   }
 
-  const publishing = useMutation({ mutationFn: drafts.publishDraft });
-  const saving = useMutation({ mutationFn: drafts.submitChanges });
+  const publishing = useMutation({
+    mutationFn: () => drafts.publishDraft(draft.id),
+    onSuccess(listing) {
+      if (navigation.isFocused()) navigation.replace('ListingPublished', { listing });
+      else showSuccessToast('Your listing is live');
+      requestPermission();
+    },
+    onError: handleFailure,
+  });
 
-  // Callbacks that are passed to mutate do not run once the editor has closed.
-  function publish() {
-    publishing.mutate(draft.id, {
-      onSuccess(listing) {
-        navigation.replace('ListingPublished', { listing });
-        requestPermission();
-      },
-      onError: handleFailure,
-    });
-  }
+  const saving = useMutation({
+    mutationFn: () => drafts.submitChanges(draft.id),
+    onSuccess({ isQueued }) {
+      showSuccessToast(isQueued ? "Saved on this phone. We'll send it as soon as we can" : 'Changes saved');
+      if (navigation.isFocused()) navigation.pop();
+    },
+    onError: handleFailure,
+  });
 
-  function saveChanges() {
-    if (!isChanged) return navigation.pop();
-    saving.mutate(draft.id, {
-      onSuccess({ isQueued }) {
-        showSuccessToast(isQueued ? "Saved on this phone. We'll send it as soon as we can" : 'Changes saved');
-        navigation.pop();
-      },
-      onError: handleFailure,
-    });
-  }
+  const saveChanges = () => (isChanged ? saving.mutate() : navigation.pop());
 
   function saveDraft() {
     if (!isChanged && draft.version === null) {
@@ -78,7 +82,7 @@ export default function useEditor(draft) {
   }
 
   function close() {
-    if (!isChanged) navigation.pop();
+    if (!isChanged || publishing.isPending) navigation.pop();
     else if (draft.isPublished) setIsDiscardOpen(true);
     else saveDraft();
   }
@@ -89,7 +93,12 @@ export default function useEditor(draft) {
     navigation.pop();
   }
 
-  const requireValidInput = (action) => () => (Object.keys(inputErrors).length > 0 ? showErrors(errors) : action());
+  const requireValidInput = (action) => () => {
+    Keyboard.dismiss();
+    if (Object.keys(inputErrors).length > 0) showErrors(errors);
+    else action();
+  };
+
   const goBack = () => (stepIndex > 0 ? openStep(stepIndex - 1) : close());
 
   // Android's Back button dispatches GO_BACK. Any other way out is safe, since the draft is on the device.
@@ -104,7 +113,8 @@ export default function useEditor(draft) {
   return {
     stepIndex,
     errors,
-    isChanged,
+    // A draft counts as published just before its editor closes, which must not change the buttons.
+    isEditingPublished: draft.isPublished && !publishing.isPending && !publishing.isSuccess,
     isDiscardOpen,
     isPublishing: publishing.isPending,
     isSaving: saving.isPending,
@@ -113,7 +123,7 @@ export default function useEditor(draft) {
     goBack,
     close,
     save: requireValidInput(draft.isPublished ? saveChanges : saveDraft),
-    publish: requireValidInput(publish),
+    publish: requireValidInput(publishing.mutate),
     discardChanges,
     keepEditing: () => setIsDiscardOpen(false),
   };

@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import Card from '../../components/common/Card';
 import Text from '../../components/common/Text';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { groupDigits } from '../../utils/money';
 import { buildBars, describeBarPeriod } from './chartData';
 import DailyBarChart from './DailyBarChart';
 
 function describePeak({ date, value }, daysPerBar, noun) {
   if (value === 0) return `No ${noun}s in this period yet`;
   const period = daysPerBar === 1 ? 'on' : `in the ${describeBarPeriod(daysPerBar)} from`;
-  return `Best: ${formatCount(value, noun)} ${period} ${formatDate(date)}`;
+  return `Best: ${groupDigits(value)} ${value === 1 ? noun : `${noun}s`} ${period} ${formatDate(date)}`;
 }
 
 const ChartCard = ({ daily, counter, dayCount }) => {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/common/Icon';
 import Text from '../../components/common/Text';
 import Touchable from '../../components/common/Touchable';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { groupDigits } from '../../utils/money';
 import { COUNTERS, labelCounter } from './counters';
 
@@ -16,20 +16,22 @@ const CounterRow = ({ counters, onPress }) => (
   >
     {COUNTERS.map((counter) => (
       <View key={counter.field} aria-label={labelCounter(counter, counters)} style={styles.counter}>
-        <Text variant="section">{groupDigits(counters[counter.field])}</Text>
-        <Text variant="caption">{counter.title}</Text>
+        <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+          {groupDigits(counters[counter.field])}
+        </Text>
+        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          {counter.title}
+        </Text>
       </View>
     ))}
-    <View style={styles.chevron}>
-      <Icon name="chevron-forward" size="small" color={colors.secondary} />
-    </View>
+    <Icon name="chevron-forward" size="small" color={colors.secondary} style={styles.chevron} />
   </Touchable>
 );
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  counter: { alignItems: 'center', flexGrow: 1 },
-  chevron: { alignItems: 'center', width: sizes.touchTarget },
+  row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  counter: { alignItems: 'center', flex: 1 },
+  chevron: { position: 'absolute', right: spacing.xs },
 });
 
 export default CounterRow;

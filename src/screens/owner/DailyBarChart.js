@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
@@ -8,7 +10,11 @@ import { formatDate } from '../../utils/dates';
 import { findAxisMaximum, SECTION_COUNT } from './chartData';
 
 const BAR_WIDTH_FRACTION = 0.66;
-const formatAxisLabel = (label) => (label >= 1000 ? `${label / 1000}k` : label);
+const MAX_LABELLED_BAR_COUNT = 7;
+const formatAxisLabel = (label) => (label >= 1000 ? `${label / 1000}k` : String(Number(label)));
+
+const listWeekdays = (bars) => bars.map(({ date }) => format(parseISO(date), 'EEE'));
+const listEndDates = (bars) => [formatDate(bars[0].date), 'Today'];
 
 /** Fits every bar into its own width, and highlights `peakBar`. */
 const DailyBarChart = ({ bars, peakBar, label }) => {
@@ -16,6 +22,7 @@ const DailyBarChart = ({ bars, peakBar, label }) => {
   const plotWidth = width - ownerSizes.chartAxisWidth;
   const slotWidth = plotWidth / bars.length;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_FRACTION, ownerSizes.maxBarWidth);
+  const isEachBarLabelled = bars.length <= MAX_LABELLED_BAR_COUNT;
   const barRadius = Math.min(ownerSizes.barRadius, barWidth / 2);
 
   return (
@@ -50,9 +57,17 @@ const DailyBarChart = ({ bars, peakBar, label }) => {
         )}
       </View>
       <View style={styles.dates}>
-        <Text variant="caption">{formatDate(bars[0].date)}</Text>
-        <Text variant="caption">{formatDate(bars[Math.floor(bars.length / 2)].date)}</Text>
-        <Text variant="caption">Today</Text>
+        {(isEachBarLabelled ? listWeekdays(bars) : listEndDates(bars)).map((text) => (
+          <Text
+            key={text}
+            variant="caption"
+            align="center"
+            allowFontScaling={false}
+            style={isEachBarLabelled && styles.weekday}
+          >
+            {text}
+          </Text>
+        ))}
       </View>
     </View>
   );
@@ -60,6 +75,7 @@ const DailyBarChart = ({ bars, peakBar, label }) => {
 
 const styles = StyleSheet.create({
   plot: { minHeight: ownerSizes.chartHeight + spacing.gutter, pointerEvents: 'none' },
+  weekday: { flex: 1 },
   dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: ownerSizes.chartAxisWidth },
 });
 

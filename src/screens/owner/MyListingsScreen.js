@@ -13,7 +13,7 @@ const TAB_TITLES = { active: 'Active', paused: 'Paused', draft: 'Draft', expired
 const EMPTY_STATES = {
   active: {
     icon: 'home-outline',
-    title: 'Nothing on the map yet',
+    title: 'No active listings',
     message: 'Post a flat, house or PG in about three minutes. Renters contact you directly.',
   },
   paused: {

@@ -5,7 +5,7 @@ import { getCommittedForm, isSameData } from '../../stores/listingDraftsStore';
 function findMessage(draft) {
   if (draft.isRefused) return Object.values(draft.fieldErrors)[0] ?? "Couldn't save your changes";
   const hasUnsavedEdit = draft.isPublished && !isSameData(draft.form, getCommittedForm(draft));
-  return hasUnsavedEdit ? 'You have changes that are not saved yet' : null;
+  return hasUnsavedEdit ? 'You have unsaved changes' : null;
 }
 
 /** Shows on a card whose changes will not reach the server until the owner acts. */
