@@ -10,6 +10,8 @@ const {
 
 const STATS_PATH = /\/stats$/;
 
+const scrollToChart = (phone) => phone.getControl('img', /^Views per /).scrollIntoViewIfNeeded();
+
 /** Seeded photos, as files for the picker. */
 async function downloadPhotos(api, server, photoCount) {
   const { listings } = await api.callApi('GET', '/listings?bbox=12.89,77.62,12.93,77.66');
@@ -47,7 +49,7 @@ test('My Listings and statistics', async ({ phone, capture }) => {
   await expect(phone.getText('Views per day')).toBeVisible();
   await capture('statistics');
   await chooseOption(phone, '30 days');
-  await phone.getText('Today').scrollIntoViewIfNeeded();
+  await scrollToChart(phone);
   await capture('statistics-30-days');
   await phone.pressButton('Back');
 
@@ -98,13 +100,13 @@ test('the longest listing, its statistics and its edits', async ({ phone, api, c
   await capture('statistics-error');
   await phone.page.unrouteAll();
   await phone.pressButton('Retry');
-  await phone.getText('Today').scrollIntoViewIfNeeded();
+  await scrollToChart(phone);
   await capture('statistics-empty');
   await phone.pressButton('Back');
   await phone.page.route(STATS_PATH, (route) => route.fulfill({ json: buildLongHistory() }));
   await phone.pressButton('Statistics');
   await chooseOption(phone, 'All time');
-  await phone.getText('Today').scrollIntoViewIfNeeded();
+  await scrollToChart(phone);
   await capture('statistics-longest');
   await phone.pressButton('Back');
 
@@ -137,6 +139,7 @@ test('posting a flat', async ({ phone, api, server, capture }) => {
   await phone.pressButton('Next');
   await phone.getInput('Monthly rent').fill('28k');
   await chooseOption(phone, '3 months');
+  await expect(phone.getInput('Deposit')).toHaveValue('84,000');
   await capture('editor-price');
 
   await phone.pressButton('Next');

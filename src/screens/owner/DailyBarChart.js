@@ -22,6 +22,7 @@ const DailyBarChart = ({ bars, peakBar, label }) => {
   const plotWidth = width - ownerSizes.chartAxisWidth;
   const slotWidth = plotWidth / bars.length;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_FRACTION, ownerSizes.maxBarWidth);
+  const barGap = slotWidth - barWidth;
   const isEachBarLabelled = bars.length <= MAX_LABELLED_BAR_COUNT;
   const barRadius = Math.min(ownerSizes.barRadius, barWidth / 2);
 
@@ -31,18 +32,18 @@ const DailyBarChart = ({ bars, peakBar, label }) => {
         {width > 0 && (
           <BarChart
             data={bars.map((bar) => ({ value: bar.value, frontColor: bar === peakBar ? colors.panel : colors.action }))}
-            width={plotWidth}
+            width={plotWidth - barGap / 2}
             height={ownerSizes.chartHeight}
             barWidth={barWidth}
             barBorderTopLeftRadius={barRadius}
             barBorderTopRightRadius={barRadius}
-            spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            spacing={barGap}
+            initialSpacing={0}
             endSpacing={0}
             maxValue={findAxisMaximum(peakBar.value)}
             noOfSections={SECTION_COUNT}
             formatYLabel={formatAxisLabel}
-            yAxisLabelWidth={ownerSizes.chartAxisWidth}
+            yAxisLabelWidth={ownerSizes.chartAxisWidth + barGap / 2}
             yAxisTextStyle={typography.caption}
             yAxisThickness={0}
             xAxisColor={colors.border}
