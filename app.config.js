@@ -1,5 +1,3 @@
-const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
-
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.thikana.mobile';
@@ -7,22 +5,6 @@ const PANEL_COLOR = '#071A3D';
 const ACTION_COLOR = '#1769E0';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
-
-/** Stops an Android native build that has no key, because its map would crash on the phone. */
-function withMapKeyCheck(config) {
-  return withAndroidManifest(config, (manifestConfig) => {
-    if (!androidGoogleMapsApiKey) throw new Error('GOOGLE_MAPS_API_KEY must be set to build the Android app');
-    return manifestConfig;
-  });
-}
-
-/** expo-notifications adds the remote push entitlement, but the app shows only local notifications. */
-function withoutPushEntitlement(config) {
-  return withEntitlementsPlist(config, (entitlementsConfig) => {
-    delete entitlementsConfig.modResults['aps-environment'];
-    return entitlementsConfig;
-  });
-}
 
 module.exports = {
   name: 'Thikana',
@@ -55,8 +37,8 @@ module.exports = {
   },
   plugins: [
     // Plugins change the native files in reverse order, so these two act last.
-    withMapKeyCheck,
-    withoutPushEntitlement,
+    ['./plugins/withMapKeyCheck', { androidGoogleMapsApiKey }],
+    './plugins/withoutPushEntitlement',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: PANEL_COLOR }],
     [

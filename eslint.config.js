@@ -25,7 +25,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.test.js', 'src/testing/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['*.config.js', 'dev/*.mjs', 'dev/preview/*.config.js', 'e2e/**'],
+    files: ['*.config.js', 'dev/*.mjs', 'dev/preview/*.config.js', 'plugins/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
   // Playwright reads a fixture's dependencies from its first parameter, which must be an object pattern.
