@@ -22,6 +22,8 @@ class Phone {
   async install() {
     const context = this.page.context();
     await context.addInitScript((url) => (window.thikanaApiUrl = url), this.#serverUrl);
+    // Chromium treats a page served from disk as public, so its WebSocket to loopback needs this permission.
+    await context.grantPermissions(['local-network-access'], { origin: this.#serverUrl });
     await context.route(
       (url) => url.origin === this.#serverUrl && PREVIEW_FILE_PATHS.test(url.pathname),
       (route) => {

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.gutter, paddingTop: spacing.sm },
 });
 
