@@ -42,9 +42,10 @@ test('map', async ({ phone, capture }) => {
   await getPreviewCard(phone).click();
   await phone.pressButton('Back');
   await pressPin(phone, 1);
-  await phone.pressButton('Add to favourites');
+  await phone.pressButton(/ favourites$/);
   await pressPin(phone, 2);
   await capture('map-preview');
+  await getMap(phone).dispatchEvent('click');
   await phone.pressButton(/^List/);
   await capture('list');
 });
@@ -178,4 +179,10 @@ test('the longest content, and saving a search', async ({ phone, api, capture })
   await phone.pressButton('Save search');
   await expect(phone.getButton('Manage')).toBeVisible();
   await capture('save-search-limit');
+
+  await phone.page.evaluate(() => localStorage.setItem('preview/notificationPermission', 'denied'));
+  await phone.launch();
+  await phone.pressButton('Save this search');
+  await expect(phone.getText('Notifications off in settings')).toBeVisible();
+  await capture('save-search-notifications-off');
 });

@@ -31,11 +31,14 @@ export const mapSizes = {
   stemHeight: 10,
   locationDot: 18,
   searchBar: 54,
+  headerFade: 150,
   previewPhoto: 120,
-  narrowPreviewPhoto: 84,
-  /** The map under the search bar and the chips, and under the buttons and the preview card. */
-  coveredTop: 150,
+  narrowPreviewPhoto: 76,
+  /** The map under the controls at the top, and under the buttons and the preview card. */
+  coveredTop: 190,
   coveredBottom: 230,
+  /** A narrow window has no buttons above the card. */
+  narrowCoveredBottom: 170,
   /** No list card is shorter. */
   minListCard: 280,
   histogramHeight: 64,

@@ -1,17 +1,18 @@
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors, radius, shadow, sizes, spacing } from '../../theme';
 
-/** Compare, List and Locate. Compare shows only with `onCompare`. */
-const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOpenList, onLocate }) => {
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+/** Compare, List and Locate. The all-India view has no locality to compare, and no useful count. */
+const MapButtons = ({ result: { listings, hasMore }, isCountryView, isLocating, onCompare, onOpenList, onLocate }) => {
+  const isNarrow = useIsNarrowWindow();
   const countText = `${listings.length}${hasMore ? '+' : ''}`;
 
   return (
     <View style={styles.row}>
-      {onCompare && (
+      {!isCountryView && (
         <Button
           title="Compare"
           icon={isNarrow ? undefined : 'stats-chart'}
@@ -23,7 +24,7 @@ const MapButtons = ({ result: { listings, hasMore }, isLocating, onCompare, onOp
         />
       )}
       <Button
-        title={listings.length > 0 ? `List · ${countText}` : 'List'}
+        title={listings.length > 0 && !isCountryView ? `List · ${countText}` : 'List'}
         icon="list"
         variant="dark"
         isPill

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { mapColors, mapSizes } from '../../theme/map';
@@ -25,10 +26,15 @@ const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selectio
   const { moveCamera, setListOpen, setSelection } = mapStore.getState();
   const { userPoint, showUserLocation, isLocating } = useUserLocation(isCountryView);
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
+  const covered = {
+    top: insets.top + mapSizes.coveredTop,
+    bottom: isNarrow ? mapSizes.narrowCoveredBottom : mapSizes.coveredBottom,
+  };
 
   const handleSelect = (newSelection) => {
     setSelection(newSelection);
-    const revealTarget = buildRevealTarget(viewport, newSelection.listings[newSelection.index], insets.top);
+    const revealTarget = buildRevealTarget(viewport, newSelection.listings[newSelection.index], covered);
     if (revealTarget) moveCamera(revealTarget);
   };
 
@@ -64,17 +70,20 @@ const MapLayer = ({ viewport, isCountryView, isCovered, result, notice, selectio
       <LinearGradient
         colors={mapColors.headerFade}
         locations={FADE_LOCATIONS}
-        style={[styles.fade, { height: insets.top + mapSizes.coveredTop }]}
+        style={[styles.fade, { height: insets.top + mapSizes.headerFade }]}
       />
       <View style={styles.controls}>
         {result.hasMore && !card && <ZoomHint onPress={() => moveCamera(buildZoomTarget(viewport, 1))} />}
-        <MapButtons
-          result={result}
-          isLocating={isLocating}
-          onCompare={isCountryView ? null : handleCompare}
-          onOpenList={() => setListOpen(true)}
-          onLocate={showUserLocation}
-        />
+        {!(isNarrow && selection) && (
+          <MapButtons
+            result={result}
+            isLocating={isLocating}
+            isCountryView={isCountryView}
+            onCompare={handleCompare}
+            onOpenList={() => setListOpen(true)}
+            onLocate={showUserLocation}
+          />
+        )}
         {card}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Badge from '../../components/common/Badge';
 import Text from '../../components/common/Text';
@@ -6,8 +6,9 @@ import Touchable from '../../components/common/Touchable';
 import FavouriteButton from '../../components/listings/FavouriteButton';
 import ListingPhoto from '../../components/listings/ListingPhoto';
 import RentLabel from '../../components/listings/RentLabel';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useWorkplaceDistance from '../../hooks/useWorkplaceDistance';
-import { colors, radius, shadow, sizes, spacing } from '../../theme';
+import { colors, radius, shadow, spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { formatAvailability } from '../../utils/dates';
 import { formatListingHeadline, formatListingName } from '../../utils/listingText';
@@ -17,7 +18,7 @@ import { joinParts } from '../../utils/text';
 /** `positionText` is the card's position among those that a swipe reaches, such as "2 of 5". */
 const PreviewCard = ({ listing, positionText, onPress }) => {
   const workplaceDistance = useWorkplaceDistance(listing);
-  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
+  const isNarrow = useIsNarrowWindow();
   const availability = formatAvailability(listing.availableFrom).replace('Available from', 'From');
 
   return (
@@ -33,12 +34,19 @@ const PreviewCard = ({ listing, positionText, onPress }) => {
         />
         {positionText && <Badge title={positionText} style={styles.position} />}
         <View style={styles.body}>
-          <RentLabel listing={listing} style={styles.rent} />
-          <Text variant="label" weight="semibold">
+          <RentLabel listing={listing} variant={isNarrow ? 'strong' : 'subheading'} style={styles.rent} />
+          <Text variant="label" weight="semibold" numberOfLines={1}>
             {formatListingHeadline(listing)}
           </Text>
-          <Text variant="caption">{joinParts(listing.localityName, workplaceDistance)}</Text>
-          <Text variant="caption">{joinParts(`Deposit ${formatShortRupees(listing.deposit)}`, availability)}</Text>
+          <View style={styles.location}>
+            <Text variant="caption" numberOfLines={1} style={styles.locality}>
+              {listing.localityName}
+            </Text>
+            {workplaceDistance && <Text variant="caption">{` · ${workplaceDistance}`}</Text>}
+          </View>
+          <Text variant="caption" numberOfLines={1}>
+            {joinParts(`Deposit ${formatShortRupees(listing.deposit)}`, availability)}
+          </Text>
         </View>
       </Touchable>
       <FavouriteButton listingId={listing.id} variant="plain" style={styles.heart} />
@@ -57,7 +65,9 @@ const styles = StyleSheet.create({
   },
   position: { bottom: spacing.xs, left: spacing.xs, position: 'absolute' },
   body: { flex: 1, gap: spacing.xxs, justifyContent: 'center', padding: spacing.md, paddingRight: spacing.sm },
-  rent: { marginRight: spacing.xxl },
+  location: { flexDirection: 'row' },
+  locality: { flexShrink: 1 },
+  rent: { marginRight: spacing.xl },
   heart: { position: 'absolute', right: 0, top: spacing.xs },
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/common/Button';
 import useRequireSignIn from '../../hooks/useRequireSignIn';
 import { useDeviceStore, useIsOnline } from '../../hooks/useRuntime';
-import { colors, opacity } from '../../theme';
+import { colors } from '../../theme';
 import { showInfoToast } from '../../utils/feedback';
 import { getSteppedZoom } from './camera';
 import SaveSearchSheet from './SaveSearchSheet';
@@ -33,8 +33,8 @@ const SaveSearchButton = ({ viewport, place }) => {
       <Button
         title={TITLE}
         label={isOnline ? TITLE : `${TITLE}, unavailable offline`}
-        icon="notifications-outline"
-        variant="secondary"
+        icon={isOnline ? 'notifications-outline' : 'cloud-offline-outline'}
+        variant={isOnline ? 'secondary' : 'light'}
         isPill
         isFloating
         onPress={handlePress}
@@ -47,7 +47,7 @@ const SaveSearchButton = ({ viewport, place }) => {
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'center', backgroundColor: colors.card },
-  offline: { opacity: opacity.pressed },
+  offline: { backgroundColor: colors.border },
 });
 
 export default SaveSearchButton;

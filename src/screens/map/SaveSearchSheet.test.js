@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { ErrorResponse } from '../../testing/fakeServer';
 import { advanceTime, HSR_BBOX, renderMapApp } from '../../testing/mapApp';
+import { createFakeNotifications } from '../../testing/notificationFakes';
 import { TEST_USER } from '../../testing/testRuntime';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
@@ -25,6 +26,31 @@ test('saves the area and the filters under a suggested name', async () => {
 
   const [request] = app.server.listRequests(SAVE_ROUTE);
   expect(request.body).toEqual({ name: '2 BHK in HSR Layout', bbox: HSR_BBOX, filters, alertsOn: true });
+});
+
+test('a search with alerts asks for the notification permission', async () => {
+  const app = await openSheet();
+
+  await app.press('Save search');
+
+  expect(await screen.findByText('Search saved')).toBeOnTheScreen();
+  expect(app.runtime.adapters.notifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a search without alerts asks for no permission', async () => {
+  const app = await openSheet();
+
+  await app.press('Alert me', 'switch');
+  await app.press('Save search');
+
+  expect(app.server.listRequests(SAVE_ROUTE)[0].body.alertsOn).toBe(false);
+  expect(app.runtime.adapters.notifications.requestPermission).not.toHaveBeenCalled();
+});
+
+test('a denied permission shows beside the alert switch', async () => {
+  await openSheet({ adapters: { notifications: createFakeNotifications({ permission: 'denied' }) } });
+
+  expect(screen.getByText('Notifications off in settings')).toBeVisible();
 });
 
 test('a blank name is refused beside its field', async () => {

@@ -1,4 +1,3 @@
-import { mapSizes } from '../../theme/map';
 import { buildBboxAround, encloseAll, getCenter, MAX_ZOOM, measureZoom, projectPoint } from '../../utils/bbox';
 import clusterListings from './clusterListings';
 
@@ -36,12 +35,12 @@ export function buildClusterTarget(viewport, listings) {
   return buildBboxAround(getCenter(bbox), zoom, viewport.width);
 }
 
-/** The camera target that brings `point` out from under the controls, or null when it is in plain view. */
-export function buildRevealTarget({ bbox, width, height }, point, topInset) {
+/** The camera target that brings `point` out from the `covered` top and bottom, or null when it is in view. */
+export function buildRevealTarget({ bbox, width, height }, point, covered) {
   const [south, west, north, east] = bbox;
   const y = (height * (north - point.lat)) / (north - south);
-  const top = topInset + mapSizes.coveredTop;
-  const bottom = height - mapSizes.coveredBottom;
+  const top = covered.top;
+  const bottom = height - covered.bottom;
   const isInsideWidth = point.lng > west && point.lng < east;
   if (isInsideWidth && y > top && y < bottom) return null;
 

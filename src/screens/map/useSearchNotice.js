@@ -41,7 +41,7 @@ export default function useSearchNotice({ status, result, refetch }, viewport, i
       return {
         icon: 'cloud-offline-outline',
         ...(result.listings.length > 0
-          ? { title: 'Showing your last results', message: 'They update when you are back online.' }
+          ? { title: 'Showing your last results', message: 'They update once you reconnect.' }
           : { title: 'No connection', message: 'Homes load as soon as you are back online.' }),
       };
     default:
