@@ -42,8 +42,8 @@ test('a search that has been deleted opens Saved', async () => {
 });
 
 test.each([
-  ['expired_listings', 'My Listings'],
-  ['my_listings', 'My Listings'],
+  ['expired_listings', /^Expired/],
+  ['my_listings', /^Active/],
 ])('a %s target switches to owner mode and opens My Listings', async (targetScreen, expectedTab) => {
   await tapNotification({ screen: targetScreen });
 

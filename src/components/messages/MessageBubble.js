@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   },
   ownTail: { borderTopRightRadius: messageSizes.bubbleTailRadius },
   receivedTail: { borderTopLeftRadius: messageSizes.bubbleTailRadius },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginLeft: 'auto' },
 });
 

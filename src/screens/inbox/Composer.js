@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Footer from '../../components/common/Footer';
 import IconButton from '../../components/common/IconButton';
 import Input from '../../components/common/Input';
+import Text from '../../components/common/Text';
 import { useAccount } from '../../hooks/useRuntime';
-import { sizes } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { messageSizes } from '../../theme/messages';
 import { countCharacters, formatCount } from '../../utils/text';
 
@@ -28,34 +29,43 @@ const Composer = ({ threadKey, onSend }) => {
 
   return (
     <Footer style={styles.footer}>
-      <Input
-        label="Your message"
-        isLabelHidden
-        placeholder="Type a message"
-        multiline
-        value={typedText}
-        onChangeText={(value) => setText(threadKey, value)}
-        hint={remainingCount <= COUNTER_THRESHOLD ? `${formatCount(remainingCount, 'character')} left` : undefined}
-        error={isTooLong ? `Too long by ${formatCount(-remainingCount, 'character')}` : undefined}
-        style={styles.field}
-        inputStyle={styles.input}
-      />
-      <IconButton
-        label="Send"
-        icon="arrow-up"
-        variant="filled"
-        disabled={text === '' || isTooLong}
-        onPress={handleSend}
-        style={styles.send}
-      />
+      {isTooLong && (
+        <Text role="alert" variant="caption" weight="medium" color={colors.danger}>
+          Too long by {formatCount(-remainingCount, 'character')}
+        </Text>
+      )}
+      {!isTooLong && remainingCount <= COUNTER_THRESHOLD && (
+        <Text variant="caption">{formatCount(remainingCount, 'character')} left</Text>
+      )}
+      <View style={styles.row}>
+        <Input
+          label="Your message"
+          isLabelHidden
+          placeholder="Type a message"
+          multiline
+          value={typedText}
+          onChangeText={(value) => setText(threadKey, value)}
+          style={styles.field}
+          inputStyle={styles.input}
+        />
+        <IconButton
+          label="Send"
+          icon="arrow-up"
+          variant="filled"
+          disabled={text === '' || isTooLong}
+          onPress={handleSend}
+          style={styles.send}
+        />
+      </View>
     </Footer>
   );
 };
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'flex-end' },
+  footer: { flexDirection: 'column' },
+  row: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
-  input: { alignSelf: 'center', maxHeight: messageSizes.composerMaxHeight, minHeight: 0 },
+  input: { alignSelf: 'center', marginVertical: spacing.xxs, maxHeight: messageSizes.composerMaxHeight, minHeight: 0 },
   send: { height: sizes.input, width: sizes.input },
 });
 

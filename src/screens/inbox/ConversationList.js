@@ -25,7 +25,7 @@ const ConversationList = () => {
   const permissionNotice = (
     <Notice
       icon="notifications-outline"
-      message="Get a notification when someone replies"
+      message="Get notified of new messages"
       actionTitle="Turn on"
       onAction={requestPermission}
     />

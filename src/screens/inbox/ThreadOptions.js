@@ -24,7 +24,8 @@ const ThreadOptions = ({ conversation, onClose }) => {
           <Card isFlush>
             <ListRow
               icon="ban-outline"
-              title={`${action} ${conversation.counterpartName}`}
+              title={`${action} this person`}
+              label={`${action} ${conversation.counterpartName}`}
               isDestructive={isBlocking}
               onPress={() => setIsConfirming(true)}
             />

@@ -34,7 +34,7 @@ const ListingFilter = ({ listings: { query, items }, listingId, onSelect }) => {
   const selectedIndex = options.findIndex(({ id }) => id === listingId);
 
   useEffect(() => {
-    if (selectedIndex >= 0) listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    if (selectedIndex >= 0) listRef.current.scrollToIndex({ index: selectedIndex, viewOffset: spacing.xxl });
   }, [selectedIndex]);
 
   const handleEndReached = () => {
