@@ -1,9 +1,7 @@
 package integration
 
 import (
-	"io/fs"
 	"net/http"
-	"path/filepath"
 	"testing"
 	"time"
 
@@ -12,20 +10,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"thikana/server/api"
 	"thikana/server/internal/realtime"
 )
-
-const purgeDelay = 28 * 24 * time.Hour
-
-func (c *testClient) requestDeletion() {
-	c.t.Helper()
-	c.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
-}
-
-func (s *testServer) attemptSignIn(email string) testResponse {
-	s.t.Helper()
-	return s.verifyCode(email, s.requestCode(email))
-}
 
 // findTablesHolding returns every table with a row that holds any of values, in any column.
 func (s *testServer) findTablesHolding(values ...string) []string {
@@ -40,18 +27,6 @@ func (s *testServer) findTablesHolding(values ...string) []string {
 		}
 	}
 	return matchingTables
-}
-
-func (s *testServer) countPhotoFiles() int {
-	s.t.Helper()
-	var fileCount int
-	require.NoError(s.t, filepath.WalkDir(filepath.Join(s.Config.DataDirectory, "photos"), func(_ string, entry fs.DirEntry, err error) error {
-		if err == nil && !entry.IsDir() {
-			fileCount++
-		}
-		return err
-	}))
-	return fileCount
 }
 
 func TestDeletionRevokesEverySessionAndSocket(t *testing.T) {
@@ -137,7 +112,7 @@ func TestPurgeLeavesNothingOfUserInAnyTable(t *testing.T) {
 	server := startServer(t)
 	user, other := server.signIn("Zubeida"), server.signIn("Meera")
 	user.patch("/me", object{"phone": "9000011111"}).requireStatus(http.StatusOK)
-	user.post("/devices", object{"token": "private-device", "platform": "android"}).requireStatus(http.StatusNoContent)
+	user.registerDevice("private-device")
 	user.saveSearch(object{"name": "private-search"})
 	other.saveSearch(nil)
 	ownListing := user.publishListing(object{"description": "private-description", "buildingName": "private-building", "contactPhone": "9000022222"})
@@ -162,7 +137,7 @@ func TestPurgeLeavesNothingOfUserInAnyTable(t *testing.T) {
 		user.user.Email, "Zubeida", "9000011111", "9000022222", "private-",
 	}
 	require.Subset(t, server.findTablesHolding(traces...), []string{"users", "listings", "photos", "messages", "notifications", "reports", "blocks"})
-	fileCountPerPhoto := server.countPhotoFiles() / 3
+	fileCountPerPhoto := len(server.listPhotoFiles()) / 3
 
 	user.requestDeletion()
 	server.Clock.Advance(purgeDelay)
@@ -171,6 +146,27 @@ func TestPurgeLeavesNothingOfUserInAnyTable(t *testing.T) {
 	}
 
 	assert.Empty(t, server.findTablesHolding(traces...))
-	assert.Equal(t, fileCountPerPhoto, server.countPhotoFiles())
+	assert.Len(t, server.listPhotoFiles(), fileCountPerPhoto)
 	other.get(otherListing.Photos[0]).requireStatus(http.StatusOK)
+}
+
+func TestWritesDuringDeletionLeaveNoListingOnMap(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Asha")
+	drafts := make([]api.Listing, 8)
+	for index := range drafts {
+		drafts[index] = owner.saveDraft(owner.buildListingInput(nil))
+	}
+
+	responses := sendSimultaneously(len(drafts), func(index int) testResponse {
+		if index == len(drafts)/2 {
+			return owner.post("/me/delete-request", nil)
+		}
+		return owner.post(buildListingPath(drafts[index])+"/publish", nil)
+	})
+
+	for _, response := range responses {
+		assert.Contains(t, []int{http.StatusOK, http.StatusNoContent, http.StatusUnauthorized}, response.status)
+	}
+	assert.Empty(t, server.newAnonymousClient().searchListingIDs(bengaluruBounds, nil))
 }

@@ -5,8 +5,10 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
-	"strings"
+	"strconv"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -34,26 +36,6 @@ type testResponse struct {
 
 func (s *testServer) newAnonymousClient() *testClient {
 	return &testClient{t: s.t, url: s.url}
-}
-
-// signIn signs in as <name>@example.com with the e-mailed code, and sets the display name.
-func (s *testServer) signIn(name string) *testClient {
-	s.t.Helper()
-	email := strings.ToLower(name) + "@example.com"
-	client := s.newAnonymousClient()
-	code := s.requestCode(email)
-	client.token = decodeBody[api.SignInResult](client.post("/auth/verify", object{"email": email, "code": code})).Token
-	client.user = decodeBody[api.User](client.patch("/me", object{"displayName": name}))
-	return client
-}
-
-// requestCode asks for a sign-in code and returns it from the mailbox.
-func (s *testServer) requestCode(email string) string {
-	s.t.Helper()
-	s.newAnonymousClient().post("/auth/request-code", object{"email": email}).requireStatus(http.StatusNoContent)
-	code, isFound := s.Mailbox.FindLatestCode(email)
-	require.True(s.t, isFound, "the mailbox holds no code for %s", email)
-	return code
 }
 
 func (c *testClient) get(path string) testResponse { return c.sendJSON(http.MethodGet, path, nil) }
@@ -122,4 +104,23 @@ func decodeBody[T any](response testResponse) T {
 	var body T
 	require.NoError(response.t, json.Unmarshal(response.body, &body))
 	return body
+}
+
+func (r testResponse) requireRetryAfter() time.Duration {
+	r.t.Helper()
+	require.Equal(r.t, "rate_limited", r.requireError(http.StatusTooManyRequests).Code)
+	seconds, err := strconv.Atoi(r.header.Get("Retry-After"))
+	require.NoError(r.t, err)
+	return time.Duration(seconds) * time.Second
+}
+
+// sendSimultaneously calls send in requestCount goroutines, and returns the responses.
+func sendSimultaneously(requestCount int, send func(index int) testResponse) []testResponse {
+	responses := make([]testResponse, requestCount)
+	var group sync.WaitGroup
+	for index := range responses {
+		group.Go(func() { responses[index] = send(index) })
+	}
+	group.Wait()
+	return responses
 }

@@ -3,27 +3,16 @@ package integration
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"thikana/server/api"
 )
 
-// purgeClients requests the deletion of each account, and runs the purge when it is due.
-func purgeClients(server *testServer, clients ...*testClient) {
-	server.t.Helper()
-	for _, client := range clients {
-		client.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
-	}
-	server.Clock.Advance(29 * 24 * time.Hour)
-	server.runJob("purge-accounts")
-}
-
 func TestThreadIsReadOnlyFromDeletionRequest(t *testing.T) {
 	thread := startServer(t).createThread()
 
-	thread.renter.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
+	thread.renter.requestDeletion()
 
 	actual := thread.owner.getConversation(thread)
 	require.Equal(t, "Deleted user", actual.CounterpartName)
@@ -36,7 +25,7 @@ func TestDeletionRequestHidesNotificationsFromUser(t *testing.T) {
 	thread := server.createThread()
 	server.runJob("deliver-notifications")
 
-	thread.renter.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
+	thread.renter.requestDeletion()
 
 	require.Empty(t, thread.owner.listNotifications())
 }
@@ -47,7 +36,7 @@ func TestOwnerKeepsOnlyOwnMessagesAfterRenterIsPurged(t *testing.T) {
 	thread.owner.sendMessage(thread, "Yes")
 	thread.renter.sendMessage(thread, "Can I visit today?")
 
-	purgeClients(server, thread.renter)
+	server.purgeAccounts(thread.renter)
 
 	actual := thread.owner.getConversation(thread)
 	require.Equal(t, api.ConversationStateCounterpartDeleted, actual.State)
@@ -61,7 +50,7 @@ func TestLeadOutlivesPurgedRenter(t *testing.T) {
 	server := startServer(t)
 	thread := server.createThread()
 
-	purgeClients(server, thread.renter)
+	server.purgeAccounts(thread.renter)
 
 	actual := thread.owner.listLeads()[0]
 	require.Equal(t, "Deleted user", actual.RenterName)
@@ -73,7 +62,7 @@ func TestRenterKeepsOnlyOwnMessagesAfterOwnerIsPurged(t *testing.T) {
 	thread := server.createThread()
 	thread.owner.sendMessage(thread, "Yes")
 
-	purgeClients(server, thread.owner)
+	server.purgeAccounts(thread.owner)
 
 	actual := thread.renter.listConversations()[0]
 	require.Equal(t, "Deleted user", actual.CounterpartName)
@@ -86,7 +75,7 @@ func TestFirstMessageRetrySucceedsAfterOwnerIsPurged(t *testing.T) {
 	server := startServer(t)
 	thread := server.createThread()
 	first := thread.renter.getConversation(thread).LastMessage
-	purgeClients(server, thread.owner)
+	server.purgeAccounts(thread.owner)
 
 	actual := decodeBody[api.Conversation](thread.renter.postFirstMessage(thread.listing, object{"id": first.ID, "text": first.Text}))
 
@@ -99,9 +88,9 @@ func TestPurgeDeletesNotificationsThatQuoteUser(t *testing.T) {
 	server.runJob("deliver-notifications")
 	thread.renter.createThreadWith(thread.owner)
 
-	purgeClients(server, thread.renter)
+	server.purgeAccounts(thread.renter)
 
-	requireEmptyTable(server, "notifications")
+	require.Zero(t, server.countRows(`notifications`))
 }
 
 func TestPurgeOfBothParticipantsDeletesConversations(t *testing.T) {
@@ -109,14 +98,7 @@ func TestPurgeOfBothParticipantsDeletesConversations(t *testing.T) {
 	thread := server.createThread()
 	thread.owner.createThreadWith(thread.renter)
 
-	purgeClients(server, thread.renter, thread.owner)
+	server.purgeAccounts(thread.renter, thread.owner)
 
-	requireEmptyTable(server, "conversations")
-}
-
-func requireEmptyTable(server *testServer, table string) {
-	server.t.Helper()
-	var rowCount int
-	require.NoError(server.t, server.Services.Pool.QueryRow(server.t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
-	require.Zero(server.t, rowCount, "rows in %s", table)
+	require.Zero(t, server.countRows(`conversations`))
 }

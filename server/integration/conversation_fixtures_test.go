@@ -2,7 +2,6 @@ package integration
 
 import (
 	"net/http"
-	"sync"
 
 	"github.com/google/uuid"
 
@@ -88,15 +87,4 @@ func (c *testClient) getBadges() api.Badges {
 func (c *testClient) listNotifications() []api.Notification {
 	c.t.Helper()
 	return decodeBody[api.NotificationList](c.get("/notifications")).Notifications
-}
-
-// sendSimultaneously calls send in requestCount goroutines, and returns the responses.
-func sendSimultaneously(requestCount int, send func(index int) testResponse) []testResponse {
-	responses := make([]testResponse, requestCount)
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = send(index) })
-	}
-	group.Wait()
-	return responses
 }

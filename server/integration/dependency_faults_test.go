@@ -101,7 +101,7 @@ func TestHungSMTPServerFailsRequestWithoutLockingUserOut(t *testing.T) {
 		Environment:      map[string]string{"SMTP_ADDRESS": hungListener.Addr().String(), "SMTP_TIMEOUT": "20ms"},
 	})
 
-	// Neither the resend interval nor the daily cap of 10 counts a code that was not sent.
+	// Neither the resend interval nor the quota of 10 counts a code that was not sent.
 	for range 11 {
 		assert.Equal(t, "mail_unavailable", server.postCodeRequest(signInEmail).requireError(http.StatusServiceUnavailable).Code)
 	}

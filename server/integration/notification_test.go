@@ -194,15 +194,14 @@ func TestOnlyOldNotificationsAreDeleted(t *testing.T) {
 	require.Equal(t, "0", actual[0].Title)
 }
 
-func TestDeviceTokenMovesToLastUserWhoRegistersIt(t *testing.T) {
+func TestMessageNotificationOvertakesQueuedBurst(t *testing.T) {
 	server := startServer(t)
-	device := object{"token": "installation-1", "platform": "android"}
-	server.signIn("Meera").post("/devices", device).requireStatus(http.StatusNoContent)
-	lastUser := server.signIn("Ravi")
+	owner := server.signIn("Meera")
+	enqueueNotices(server, owner, 20)
+	server.signIn("Ravi").createThreadWith(owner)
 
-	lastUser.post("/devices", device).requireStatus(http.StatusNoContent)
+	actual := server.deliverAfter(0, owner)
 
-	var actual []uuid.UUID
-	require.NoError(t, server.Services.Pool.QueryRow(t.Context(), `SELECT array_agg(user_id) FROM devices`).Scan(&actual))
-	require.Equal(t, []uuid.UUID{lastUser.user.ID}, actual)
+	require.Len(t, actual, 21)
+	require.Equal(t, "Is it available?", actual[0].Body)
 }

@@ -100,7 +100,7 @@ func TestCleanupDeletesUnusedPhotoAfterGracePeriod(t *testing.T) {
 	server.runPhotoCleanupAfter(pastPhotoGracePeriod)
 
 	require.Empty(t, server.listPhotoFiles())
-	requireEmptyTable(server, "photos")
+	require.Zero(t, server.countRows(`photos`))
 }
 
 func TestCleanupContinuesPastOneBatch(t *testing.T) {
@@ -111,7 +111,7 @@ func TestCleanupContinuesPastOneBatch(t *testing.T) {
 
 	server.runPhotoCleanupAfter(pastPhotoGracePeriod)
 
-	requireEmptyTable(server, "photos")
+	require.Zero(t, server.countRows(`photos`))
 }
 
 func TestCleanupKeepsPhotoThatDuplicateUses(t *testing.T) {
@@ -158,7 +158,7 @@ func TestDeletionRequestStopsServingPhotos(t *testing.T) {
 	owner := server.signIn("Owner")
 	published, unattached := owner.publishListing(nil), owner.uploadPhoto()
 
-	owner.post("/me/delete-request", nil).requireStatus(http.StatusNoContent)
+	owner.requestDeletion()
 
 	for _, path := range []string{published.Photos[0], *published.CoverPhotoURL, unattached.URL} {
 		server.newAnonymousClient().get(path).requireStatus(http.StatusNotFound)
@@ -187,11 +187,11 @@ func TestPurgeLeavesNoListingDataOrPhotoFiles(t *testing.T) {
 	renter.recordEvent(published, "view", nil)
 	renter.addFavourite(published)
 
-	purgeClients(server, owner)
+	server.purgeAccounts(owner)
 	server.runPhotoCleanupAfter(0)
 
 	for _, table := range []string{"listings", "listing_activations", "photos", "contact_events", "listing_daily_counters", "favourites"} {
-		requireEmptyTable(server, table)
+		require.Zero(t, server.countRows(table), table)
 	}
 	require.Empty(t, server.listPhotoFiles())
 }

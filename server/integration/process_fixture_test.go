@@ -46,13 +46,15 @@ func (s *testServer) buildCommand(overrides map[string]string, arguments ...stri
 	require.NoError(s.t, err, "%s", output)
 
 	environment := map[string]string{
-		"DATABASE_URL":     s.Config.DatabaseURL,
-		"DATA_DIRECTORY":   s.Config.DataDirectory,
-		"SERVER_SECRET":    s.Config.Secret,
-		"OPERATOR_CONTACT": s.Config.OperatorContact,
-		"SMTP_ADDRESS":     s.Config.Mail.Address,
-		"SMTP_FROM":        s.Config.Mail.From,
-		"HTTP_ADDRESS":     "127.0.0.1:0",
+		"DATABASE_URL":         s.Config.DatabaseURL,
+		"DATA_DIRECTORY":       s.Config.DataDirectory,
+		"SERVER_SECRET":        s.Config.Secret,
+		"OPERATOR_CONTACT":     s.Config.OperatorContact,
+		"SMTP_ADDRESS":         s.Config.Mail.Address,
+		"SMTP_FROM":            s.Config.Mail.From,
+		"SMTP_TIMEOUT":         s.Config.Mail.Timeout.String(),
+		"HTTP_REQUEST_TIMEOUT": s.Config.HTTP.RequestTimeout.String(),
+		"HTTP_ADDRESS":         "127.0.0.1:0",
 	}
 	for _, name := range []string{"USER", "HOME", "PGHOST", "PGPORT", "PGUSER", "PGPASSWORD"} {
 		environment[name] = os.Getenv(name)
@@ -117,14 +119,6 @@ func waitUntil(t *testing.T, isMet func() bool, descriptionFormat string, argume
 			t.Fatalf("timeout while waiting for "+descriptionFormat, arguments...)
 		}
 	}
-}
-
-// countRows returns the number of rows in source, which is the text after FROM.
-func (s *testServer) countRows(source string, arguments ...any) int {
-	s.t.Helper()
-	var rowCount int
-	require.NoError(s.t, s.Services.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+source, arguments...).Scan(&rowCount))
-	return rowCount
 }
 
 type synchronizedBuffer struct {

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -59,4 +60,10 @@ func TestProfileIsNeverCached(t *testing.T) {
 	user := startServer(t).signIn("Asha")
 
 	assert.Equal(t, "no-store", user.get("/me").requireStatus(http.StatusOK).header.Get("Cache-Control"))
+}
+
+func TestTimesAreInUTC(t *testing.T) {
+	actual := startServer(t).signIn("Asha").user.CreatedAt
+
+	assert.Equal(t, time.UTC, actual.Location())
 }

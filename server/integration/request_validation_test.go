@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"encoding/json"
 	"net/http"
 	"net/url"
 	"strings"
@@ -53,4 +54,39 @@ func TestNulCharacterIsRefused(t *testing.T) {
 
 func TestUnknownRouteIsNotFound(t *testing.T) {
 	startServer(t).newAnonymousClient().get("/unknown").requireError(http.StatusNotFound)
+}
+
+func TestEmptyOptionalParameterIsAbsent(t *testing.T) {
+	user := startServer(t).signIn("Asha")
+
+	for _, path := range []string{
+		"/listings?bbox=12,77,13,78&filters=",
+		"/compare?locality=hsr-layout-bengaluru&type=pg&bedrooms=",
+		"/places?query=hsr&lat=&lng=",
+		"/conversations?listingId=&cursor=",
+	} {
+		assert.Equal(t, http.StatusOK, user.get(path).status, path)
+	}
+}
+
+func TestHealthCheckAnswersHead(t *testing.T) {
+	startServer(t).newAnonymousClient().sendJSON(http.MethodHead, "/healthz", nil).requireStatus(http.StatusOK)
+}
+
+func TestDateOutsideCalendarIsNamed(t *testing.T) {
+	owner := startServer(t).signIn("Owner")
+
+	for _, date := range []string{"0000-01-01", "2030-04-31", "2030-02-29"} {
+		actual := owner.put("/listings/"+uuid.NewString(), object{"availableFrom": date}).requireError(http.StatusBadRequest)
+
+		assert.Equal(t, "availableFrom must be a valid date", actual.Message, date)
+	}
+}
+
+func TestIntegerWithDecimalPointIsNamed(t *testing.T) {
+	owner := startServer(t).signIn("Owner")
+
+	actual := owner.put("/listings/"+uuid.NewString(), object{"rent": json.Number("20000.0")}).requireError(http.StatusBadRequest)
+
+	assert.Contains(t, actual.FieldErrors, "rent")
 }

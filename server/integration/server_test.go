@@ -40,7 +40,8 @@ func startServer(t *testing.T) *testServer {
 // options.Environment names them.
 func startServerWith(t *testing.T, options sandbox.Options) *testServer {
 	t.Helper()
-	environment := map[string]string{"DATA_DIRECTORY": t.TempDir()}
+	// The long timeouts keep a busy machine from failing a request.
+	environment := map[string]string{"DATA_DIRECTORY": t.TempDir(), "HTTP_REQUEST_TIMEOUT": "2m", "SMTP_TIMEOUT": "2m"}
 	maps.Copy(environment, options.Environment)
 	if environment["DATABASE_URL"] == "" {
 		environment["DATABASE_URL"] = createDatabase(t)
@@ -67,4 +68,19 @@ func startServerWith(t *testing.T, options sandbox.Options) *testServer {
 func (s *testServer) runJob(name string) {
 	s.t.Helper()
 	require.NoError(s.t, s.Scheduler.RunJob(s.t.Context(), name))
+}
+
+// startRateLimitedServer is startServer with the rate limits of production.
+func startRateLimitedServer(t *testing.T) *testServer {
+	t.Helper()
+	t.Parallel()
+	return startServerWith(t, sandbox.Options{EnableRateLimits: true})
+}
+
+// countRows returns the number of rows in source, which is the text after FROM.
+func (s *testServer) countRows(source string, arguments ...any) int {
+	s.t.Helper()
+	var rowCount int
+	require.NoError(s.t, s.Services.Pool.QueryRow(s.t.Context(), "SELECT count(*) FROM "+source, arguments...).Scan(&rowCount))
+	return rowCount
 }

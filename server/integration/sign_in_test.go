@@ -2,58 +2,21 @@ package integration
 
 import (
 	"net/http"
-	"strconv"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"thikana/server/api"
-	"thikana/server/dev/sandbox"
 )
-
-const signInEmail = "asha@example.com"
-
-// startRateLimitedServer is startServer with the rate limits of production.
-func startRateLimitedServer(t *testing.T) *testServer {
-	t.Helper()
-	t.Parallel()
-	return startServerWith(t, sandbox.Options{EnableRateLimits: true})
-}
-
-func (s *testServer) postCodeRequest(email string) testResponse {
-	s.t.Helper()
-	return s.newAnonymousClient().post("/auth/request-code", object{"email": email})
-}
-
-func (s *testServer) verifyCode(email, code string) testResponse {
-	s.t.Helper()
-	return s.newAnonymousClient().post("/auth/verify", object{"email": email, "code": code})
-}
-
-func makeWrongCode(code string) string {
-	if code == "000000" {
-		return "000001"
-	}
-	return "000000"
-}
-
-func (r testResponse) requireRetryAfter() time.Duration {
-	r.t.Helper()
-	require.Equal(r.t, "rate_limited", r.requireError(http.StatusTooManyRequests).Code)
-	seconds, err := strconv.Atoi(r.header.Get("Retry-After"))
-	require.NoError(r.t, err)
-	return time.Duration(seconds) * time.Second
-}
 
 func TestOnlyFirstSignInIsNew(t *testing.T) {
 	server := startServer(t)
 
-	first := decodeBody[api.SignInResult](server.verifyCode(signInEmail, server.requestCode(signInEmail)))
-	second := decodeBody[api.SignInResult](server.verifyCode(signInEmail, server.requestCode(signInEmail)))
+	first := decodeBody[api.SignInResult](server.attemptSignIn(signInEmail))
+	second := decodeBody[api.SignInResult](server.attemptSignIn(signInEmail))
 
 	assert.True(t, first.IsNew)
 	assert.False(t, second.IsNew)
@@ -140,30 +103,48 @@ func TestResendWaitsForRemainderOfMinute(t *testing.T) {
 	server.postCodeRequest(signInEmail).requireStatus(http.StatusNoContent)
 }
 
-func TestAddressGetsTenCodesADay(t *testing.T) {
-	server := startRateLimitedServer(t)
+// exhaustCodeQuota asks for ten codes, a minute apart.
+func (s *testServer) exhaustCodeQuota(email string) {
+	s.t.Helper()
 	for range 10 {
-		server.requestCode(signInEmail)
-		server.Clock.Advance(time.Hour)
+		s.requestCode(email)
+		s.Clock.Advance(time.Minute)
 	}
+}
+
+func TestExhaustedCodeQuotaDelaysSignInByUnderAnHour(t *testing.T) {
+	server := startRateLimitedServer(t)
+	server.exhaustCodeQuota(signInEmail)
 
 	retryAfter := server.postCodeRequest(signInEmail).requireRetryAfter()
 
-	assert.InDelta(t, 14, retryAfter.Hours(), 0.1)
+	assert.LessOrEqual(t, retryAfter, 50*time.Minute)
 	server.Clock.Advance(retryAfter)
-	server.postCodeRequest(signInEmail).requireStatus(http.StatusNoContent)
+	server.attemptSignIn(signInEmail).requireStatus(http.StatusOK)
 }
 
-func TestCorrectCodesDoNotCountTowardsDailyCap(t *testing.T) {
+func TestExhaustedCodeQuotaRegainsOneCodeAnHour(t *testing.T) {
+	server := startRateLimitedServer(t)
+	server.exhaustCodeQuota(signInEmail)
+
+	for range 3 {
+		server.Clock.Advance(time.Hour)
+		server.requestCode(signInEmail)
+		server.Clock.Advance(time.Minute)
+		server.postCodeRequest(signInEmail).requireRetryAfter()
+	}
+}
+
+func TestCorrectCodesDoNotCountAgainstQuota(t *testing.T) {
 	server := startRateLimitedServer(t)
 
 	for range 11 {
-		server.verifyCode(signInEmail, server.requestCode(signInEmail)).requireStatus(http.StatusOK)
+		server.attemptSignIn(signInEmail).requireStatus(http.StatusOK)
 		server.Clock.Advance(time.Minute)
 	}
 }
 
-func TestDisabledRateLimitsLiftResendWaitAndDailyCap(t *testing.T) {
+func TestDisabledRateLimitsLiftResendWaitAndQuota(t *testing.T) {
 	server := startServer(t)
 
 	for range 11 {
@@ -195,4 +176,11 @@ func TestInvalidTokenIsRefusedOnPublicRoute(t *testing.T) {
 	user.token += "x"
 
 	user.get("/healthz").requireError(http.StatusUnauthorized)
+}
+
+func TestAuthorizationSchemeIgnoresCase(t *testing.T) {
+	server := startServer(t)
+	header := http.Header{"Authorization": {"bearer " + server.signIn("Asha").token}}
+
+	server.newAnonymousClient().sendRequest(http.MethodGet, "/me", header, nil).requireStatus(http.StatusOK)
 }

@@ -11,8 +11,6 @@ import (
 	"thikana/server/api"
 )
 
-const socketReadTimeout = 15 * time.Second
-
 // testSocket is a client of GET /socket.
 type testSocket struct {
 	t          *testing.T
@@ -63,7 +61,7 @@ func (s *testSocket) requireClose(expectedCode int) {
 // readEvent returns the next event that is not a heartbeat.
 func (s *testSocket) readEvent() (api.SocketEvent, error) {
 	s.t.Helper()
-	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(conditionTimeout)))
 	for {
 		var event api.SocketEvent
 		if err := s.connection.ReadJSON(&event); err != nil || event.Type != api.SocketEventTypeHeartbeat {

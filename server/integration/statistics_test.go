@@ -204,7 +204,7 @@ func TestCountersOutliveOldEvents(t *testing.T) {
 
 	scenario.server.runJob("delete-old-events")
 
-	requireEmptyTable(scenario.server, "contact_events")
+	require.Zero(t, scenario.server.countRows(`contact_events`))
 	require.Equal(t, 1, scenario.getStats().Views)
 }
 
@@ -213,9 +213,9 @@ func TestPurgeOfRenterKeepsOnlyCounters(t *testing.T) {
 	scenario.renter.recordEvent(scenario.listing, "view", nil)
 	scenario.renter.addFavourite(scenario.listing)
 
-	purgeClients(scenario.server, scenario.renter)
+	scenario.server.purgeAccounts(scenario.renter)
 
-	requireEmptyTable(scenario.server, "contact_events")
-	requireEmptyTable(scenario.server, "favourites")
+	require.Zero(t, scenario.server.countRows(`contact_events`))
+	require.Zero(t, scenario.server.countRows(`favourites`))
 	require.Equal(t, api.Counters{Views: 1, Saves: 1}, scenario.getStats().Last30Days)
 }

@@ -22,17 +22,16 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_user ON sessions (user_id);
 CREATE INDEX sessions_expiry ON sessions (expires_at);
 
--- email_hash is an HMAC of the address under the server secret. request_count counts the codes
--- sent since the last correct one, in the window that closes at window_ends_at.
+-- email_hash is an HMAC of the address under the server secret. quota_restored_at is when the address
+-- has its whole allowance of codes again.
 CREATE TABLE email_codes (
     email_hash bytea PRIMARY KEY,
     code_hash bytea,
     attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz NOT NULL,
     resend_at timestamptz NOT NULL,
-    request_count integer NOT NULL DEFAULT 0,
-    window_ends_at timestamptz NOT NULL
+    quota_restored_at timestamptz NOT NULL
 );
-CREATE INDEX email_codes_window ON email_codes (window_ends_at);
+CREATE INDEX email_codes_quota ON email_codes (quota_restored_at);
 
 CREATE TABLE deleted_accounts (email_hash bytea PRIMARY KEY);

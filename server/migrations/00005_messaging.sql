@@ -64,10 +64,11 @@ CREATE INDEX blocks_blocked ON blocks (blocked_id);
 
 CREATE TABLE devices (
     token text PRIMARY KEY,
-    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    platform text NOT NULL
+    session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+    platform text NOT NULL,
+    registration_number bigint GENERATED ALWAYS AS IDENTITY UNIQUE
 );
-CREATE INDEX devices_user ON devices (user_id);
+CREATE INDEX devices_session ON devices (session_id);
 
 -- A row is in the outbox while next_attempt_at is set. The socket gateway sets is_fetchable, and
 -- an acknowledgement deletes the row. sender_id is the user whose name or text the row holds.
@@ -87,4 +88,5 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_user ON notifications (user_id);
 CREATE INDEX notifications_sender ON notifications (sender_id) WHERE sender_id IS NOT NULL;
 CREATE INDEX notifications_outbox ON notifications (next_attempt_at, id) WHERE next_attempt_at IS NOT NULL;
+CREATE INDEX notifications_message_outbox ON notifications (next_attempt_at, id) WHERE next_attempt_at IS NOT NULL AND topic = 'message';
 CREATE INDEX notifications_age ON notifications (created_at);

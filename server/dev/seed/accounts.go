@@ -61,7 +61,7 @@ func (s *seeder) uploadIllustrations(ctx context.Context, owner account, scenes 
 		layoutSeed := s.Uint64()
 		group.Go(func() error {
 			var content bytes.Buffer
-			if err := jpeg.Encode(&content, illustration.Draw(scene, layoutSeed), &jpeg.Options{Quality: 95}); err != nil {
+			if err := jpeg.Encode(&content, s.drawScene(scene, layoutSeed), &jpeg.Options{Quality: 95}); err != nil {
 				return err
 			}
 			uploaded, err := s.services.Photos.UploadPhoto(ctx, owner.id, bytes.NewReader(content.Bytes()), int64(content.Len()))

@@ -4,11 +4,13 @@ package seed
 import (
 	"context"
 	"fmt"
+	"image"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"thikana/server/dev/sandbox"
+	"thikana/server/dev/seed/illustration"
 	"thikana/server/internal/clock"
 	"thikana/server/internal/httpapi"
 	"thikana/server/internal/listing"
@@ -23,20 +25,36 @@ const (
 // TestLogins are the seeded accounts that a developer can sign in to.
 var TestLogins = []string{ownerEmail, renterEmail}
 
+type sceneDrawer func(scene illustration.Scene, layoutSeed uint64) image.Image
+
 type seeder struct {
 	*generator
 	box          *sandbox.Sandbox
 	services     httpapi.Services
 	pool         *pgxpool.Pool
 	now          time.Time
+	drawScene    sceneDrawer
 	accountCount int
 }
 
 // Run seeds the market, unless an earlier run has. It starts again after an interrupted run.
 func Run(ctx context.Context, box *sandbox.Sandbox) error {
-	serverClock := clock.Clock(box.Clock.Now)
-	s := &seeder{generator: newGenerator(serverClock.Today()), box: box, services: box.Services, pool: box.Services.Pool, now: serverClock.Now()}
+	return newSeeder(box, illustration.Draw).seedDatabase(ctx)
+}
 
+func newSeeder(box *sandbox.Sandbox, drawScene sceneDrawer) *seeder {
+	serverClock := clock.Clock(box.Clock.Now)
+	return &seeder{
+		generator: newGenerator(serverClock.Today()),
+		box:       box,
+		services:  box.Services,
+		pool:      box.Services.Pool,
+		now:       serverClock.Now(),
+		drawScene: drawScene,
+	}
+}
+
+func (s *seeder) seedDatabase(ctx context.Context) error {
 	var isComplete bool
 	if err := s.pool.QueryRow(ctx, `SELECT to_regclass('seed_completed') IS NOT NULL`).Scan(&isComplete); err != nil {
 		return fmt.Errorf("check for an earlier seed: %w", err)

@@ -21,11 +21,7 @@ import (
 const (
 	codeLength      = 6
 	codeLifetime    = 10 * time.Minute
-	resendInterval  = 60 * time.Second
 	maxCodeAttempts = 5
-	// With maxCodeAttempts, this bounds guessing at 50 of the million codes a day for one address.
-	maxCodesPerWindow = 10
-	codeWindow        = 24 * time.Hour
 	// The HMAC protects a code, so a higher bcrypt cost would only slow sign-in.
 	codeHashCost = bcrypt.MinCost
 )
@@ -43,13 +39,6 @@ type codePurpose struct {
 	subject string
 	// textFormat takes the code.
 	textFormat string
-}
-
-// codeQuota is the rate-limit state of one address.
-type codeQuota struct {
-	ResendAt     time.Time
-	RequestCount int
-	WindowEndsAt time.Time
 }
 
 // sendCode replaces the address's code and e-mails the new one. It acts alike whether or not the
@@ -86,14 +75,11 @@ func (s *Service) storeCode(ctx context.Context, tx pgx.Tx, emailHash, codeHash 
 	now := s.clock.Now()
 	// The no-op update locks an existing row and returns it.
 	quota, err := database.QueryOne[codeQuota](ctx, tx, `
-		INSERT INTO email_codes (email_hash, expires_at, resend_at, window_ends_at) VALUES ($1, $2, $2, $2)
+		INSERT INTO email_codes (email_hash, expires_at, resend_at, quota_restored_at) VALUES ($1, $2, $2, $2)
 		ON CONFLICT (email_hash) DO UPDATE SET email_hash = excluded.email_hash
-		RETURNING resend_at, request_count, window_ends_at`, emailHash, now)
+		RETURNING resend_at, quota_restored_at AS restored_at`, emailHash, now)
 	if err != nil {
 		return fmt.Errorf("lock code: %w", err)
-	}
-	if !now.Before(quota.WindowEndsAt) {
-		quota.RequestCount, quota.WindowEndsAt = 0, now.Add(codeWindow)
 	}
 	if err := quota.check(now); err != nil && !s.options.DisableRateLimits {
 		return err
@@ -101,31 +87,22 @@ func (s *Service) storeCode(ctx context.Context, tx pgx.Tx, emailHash, codeHash 
 
 	_, err = tx.Exec(ctx, `
 		UPDATE email_codes
-		SET code_hash = $2, attempt_count = 0, expires_at = $3, resend_at = $4, request_count = $5, window_ends_at = $6
+		SET code_hash = $2, attempt_count = 0, expires_at = $3, resend_at = $4, quota_restored_at = $5
 		WHERE email_hash = $1`,
-		emailHash, codeHash, now.Add(codeLifetime), now.Add(resendInterval), quota.RequestCount+1, quota.WindowEndsAt)
+		emailHash, codeHash, now.Add(codeLifetime), now.Add(resendInterval), quota.computeNextRestoredAt(now))
 	if err != nil {
 		return fmt.Errorf("store code: %w", err)
 	}
 	return nil
 }
 
-func (q codeQuota) check(now time.Time) error {
-	if q.RequestCount >= maxCodesPerWindow {
-		return apperror.NewRateLimited("We have sent many codes to this address today. Please try again tomorrow", q.WindowEndsAt.Sub(now))
-	}
-	if now.Before(q.ResendAt) {
-		return apperror.NewRateLimited("We have just sent a code. Wait a minute before asking for another", q.ResendAt.Sub(now))
-	}
-	return nil
-}
-
 // withdrawCode invalidates a code that was not delivered, lets the user ask again at once, and returns
-// errCodeNotSent. A code that was already tried still counts towards maxCodesPerWindow.
+// errCodeNotSent. A code that was already tried still counts against the quota.
 func (s *Service) withdrawCode(ctx context.Context, emailHash, codeHash []byte) error {
 	_, err := s.pool.Exec(ctx, `
-		UPDATE email_codes SET code_hash = NULL, resend_at = $3, request_count = request_count - (attempt_count = 0)::integer
-		WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash, s.clock.Now())
+		UPDATE email_codes SET code_hash = NULL, resend_at = $3,
+			quota_restored_at = CASE WHEN attempt_count = 0 THEN quota_restored_at - $4::interval ELSE quota_restored_at END
+		WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash, s.clock.Now(), codeRefillInterval)
 	if err != nil {
 		return fmt.Errorf("withdraw code: %w", err)
 	}
@@ -164,7 +141,8 @@ func (s *Service) consumeCode(ctx context.Context, purpose codePurpose, typedEma
 		return "", errWrongCode
 	}
 	result, err := s.pool.Exec(ctx, `
-		UPDATE email_codes SET code_hash = NULL, request_count = 0 WHERE email_hash = $1 AND code_hash = $2`, emailHash, codeHash)
+		UPDATE email_codes SET code_hash = NULL, quota_restored_at = $3 WHERE email_hash = $1 AND code_hash = $2`,
+		emailHash, codeHash, s.clock.Now())
 	if err != nil {
 		return "", fmt.Errorf("invalidate code: %w", err)
 	}

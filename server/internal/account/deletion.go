@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/database"
 	"thikana/server/internal/listing"
 )
 
@@ -79,26 +80,13 @@ func (s *Service) DeleteByCode(ctx context.Context, typedEmail, typedCode string
 func (s *Service) PurgeAccounts(ctx context.Context) error {
 	now := s.clock.Now()
 	return errors.Join(
-		s.deleteInBatches(ctx, now.Add(-purgeDelay), `
+		database.DeleteInBatches(ctx, s.pool, now.Add(-purgeDelay), purgeBatchSize, `
 			DELETE FROM users WHERE id = ANY (ARRAY(SELECT id FROM users WHERE deletion_requested_at <= $1 LIMIT $2))`),
-		s.deleteInBatches(ctx, now, `
+		database.DeleteInBatches(ctx, s.pool, now, purgeBatchSize, `
 			DELETE FROM sessions WHERE id = ANY (ARRAY(SELECT id FROM sessions WHERE expires_at <= $1 LIMIT $2))`),
-		// A code requested at the end of its window stays valid for codeLifetime.
-		s.deleteInBatches(ctx, now.Add(-codeLifetime), `
+		// A correct code restores the quota, but its resendInterval still applies.
+		database.DeleteInBatches(ctx, s.pool, now.Add(-resendInterval), purgeBatchSize, `
 			DELETE FROM email_codes
-			WHERE email_hash = ANY (ARRAY(SELECT email_hash FROM email_codes WHERE window_ends_at <= $1 LIMIT $2 FOR UPDATE))`),
+			WHERE email_hash = ANY (ARRAY(SELECT email_hash FROM email_codes WHERE quota_restored_at <= $1 LIMIT $2 FOR UPDATE))`),
 	)
-}
-
-// deleteInBatches repeats statement, which takes cutoff and a row limit, until no row is left.
-func (s *Service) deleteInBatches(ctx context.Context, cutoff time.Time, statement string) error {
-	for {
-		result, err := s.pool.Exec(ctx, statement, cutoff, purgeBatchSize)
-		if err != nil {
-			return fmt.Errorf("purge rows: %w", err)
-		}
-		if result.RowsAffected() < purgeBatchSize {
-			return nil
-		}
-	}
 }

@@ -3,7 +3,6 @@ package account
 import (
 	netmail "net/mail"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 
@@ -66,16 +65,6 @@ func normalizeCode(typedCode string) (string, error) {
 		return "", errMalformedCode
 	}
 	return code, nil
-}
-
-// normalizeName collapses white space and trims invisible characters from each word. Those inside
-// a word stay, because Indian scripts need the zero-width joiners.
-func normalizeName(typedName string) string {
-	words := strings.Fields(typedName)
-	for index, word := range words {
-		words[index] = strings.TrimFunc(word, func(character rune) bool { return unicode.Is(unicode.Cf, character) })
-	}
-	return strings.Join(slices.DeleteFunc(words, func(word string) bool { return word == "" }), " ")
 }
 
 // dropFormatCharacter removes the invisible characters that other apps add to copied text.

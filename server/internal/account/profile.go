@@ -12,6 +12,7 @@ import (
 	"thikana/server/internal/apperror"
 	"thikana/server/internal/database"
 	"thikana/server/internal/phone"
+	"thikana/server/internal/usertext"
 )
 
 const (
@@ -30,7 +31,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.U
 
 	var displayName *string
 	if update.DisplayName != nil {
-		displayName = new(normalizeName(*update.DisplayName))
+		displayName = new(usertext.NormalizeLine(*update.DisplayName))
 		if length := utf8.RuneCountInString(*displayName); length < minDisplayNameLength || length > maxDisplayNameLength {
 			fieldErrors["displayName"] = "Your name must be 2 to 40 characters long"
 		}

@@ -15,7 +15,7 @@ import (
 type Options struct {
 	// Secret signs the tokens and keys the hashes.
 	Secret string
-	// DisableRateLimits lifts the resend interval and the daily cap on codes.
+	// DisableRateLimits lifts the resend interval and the quota on codes.
 	DisableRateLimits bool
 }
 

@@ -17,9 +17,6 @@ import (
 
 const sessionLifetime = 180 * 24 * time.Hour
 
-// ErrUnauthenticated refuses a missing, malformed, expired or revoked token.
-var ErrUnauthenticated = apperror.New(apperror.KindUnauthenticated, "unauthenticated", "Please sign in to continue")
-
 // Session identifies an authenticated caller.
 type Session struct {
 	ID     uuid.UUID
@@ -35,12 +32,12 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(s.clock.Now))
 	if err != nil {
-		return Session{}, ErrUnauthenticated
+		return Session{}, apperror.ErrUnauthenticated
 	}
 
 	session, err := database.QueryOne[Session](ctx, s.pool, `SELECT id, user_id FROM sessions WHERE id = $1`, claims.ID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return Session{}, ErrUnauthenticated
+		return Session{}, apperror.ErrUnauthenticated
 	}
 	if err != nil {
 		return Session{}, fmt.Errorf("read session: %w", err)

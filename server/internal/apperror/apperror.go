@@ -18,6 +18,14 @@ const (
 	KindUnavailable
 )
 
+// Several packages return these refusals.
+var (
+	// ErrUnauthenticated refuses a missing, malformed, expired or revoked token.
+	ErrUnauthenticated = New(KindUnauthenticated, "unauthenticated", "Please sign in to continue")
+	// ErrListingNotFound also covers a listing that the caller may not read or change.
+	ErrListingNotFound = New(KindNotFound, "listing_not_found", "This listing is no longer available")
+)
+
 // Error is a refusal whose Message and FieldErrors are fit to show to the user.
 type Error struct {
 	Kind        Kind

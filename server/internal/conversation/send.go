@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"strings"
-	"unicode"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -15,6 +14,7 @@ import (
 	"thikana/server/internal/database"
 	"thikana/server/internal/notification"
 	"thikana/server/internal/realtime"
+	"thikana/server/internal/usertext"
 )
 
 // maxPreviewLength limits a notification's body, in code points.
@@ -53,7 +53,7 @@ func (s *Service) appendMessage(ctx context.Context, tx pgx.Tx, thread thread, i
 		return api.Message{}, fmt.Errorf("find message: %w", err)
 	case thread.State != api.ConversationStateOpen:
 		return api.Message{}, refusalByState[thread.State]
-	case !strings.ContainsFunc(input.Text, isVisible):
+	case usertext.IsBlank(input.Text):
 		return api.Message{}, errBlankText
 	}
 
@@ -120,9 +120,4 @@ func formatPreview(text string) string {
 		return string(characters)
 	}
 	return string(characters[:maxPreviewLength-1]) + "…"
-}
-
-// isVisible is false for white space, control characters and zero-width formatting characters.
-func isVisible(character rune) bool {
-	return !unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf)
 }

@@ -10,7 +10,6 @@ import (
 
 	"thikana/server/api"
 	"thikana/server/internal/apperror"
-	"thikana/server/internal/listing"
 	"thikana/server/internal/statistics"
 )
 
@@ -71,7 +70,7 @@ func (s *Service) createConversation(ctx context.Context, tx pgx.Tx, renterID, l
 		listingID).Scan(&ownerID, &isAvailable)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
-		return uuid.Nil, listing.ErrNotFound
+		return uuid.Nil, apperror.ErrListingNotFound
 	case err != nil:
 		return uuid.Nil, fmt.Errorf("read listing: %w", err)
 	case ownerID == renterID:

@@ -10,7 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
@@ -25,17 +25,6 @@ const (
 	defaultMaxConnections = 16
 )
 
-// PlanEachCall, as a query's first argument, makes PostgreSQL plan for that call's values and the
-// tables' current sizes. A prepared statement would settle on one generic plan.
-const PlanEachCall = pgx.QueryExecModeCacheDescribe
-
-// Querier is the part of pgx that a pool and a transaction share.
-type Querier interface {
-	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
-	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
-	QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Row
-}
-
 // Open connects to databaseURL and applies any pending migrations.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
@@ -45,6 +34,7 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	// An overestimated plan would spend 100 ms or more compiling a query that runs in a few.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	config.AfterConnect = ScanTimesInUTC
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		config.MaxConns = defaultMaxConnections
 	}
@@ -66,6 +56,14 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
+// ScanTimesInUTC keeps the machine's time zone out of responses. A connection outside the pool needs it too.
+func ScanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
 // applyMigrations runs under a session lock, so that processes can start together.
 func applyMigrations(ctx context.Context, db *sql.DB) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
@@ -80,24 +78,4 @@ func applyMigrations(ctx context.Context, db *sql.DB) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
-}
-
-// QueryAll runs a query and maps each row to a T by column name. Fields with no column stay zero.
-// The result is never nil, so it encodes as a JSON array.
-func QueryAll[T any](ctx context.Context, querier Querier, sql string, arguments ...any) ([]T, error) {
-	rows, err := querier.Query(ctx, sql, arguments...)
-	if err != nil {
-		return nil, err
-	}
-	return pgx.CollectRows(rows, pgx.RowToStructByNameLax[T])
-}
-
-// QueryOne is QueryAll for the first row. It returns pgx.ErrNoRows when there is none.
-func QueryOne[T any](ctx context.Context, querier Querier, sql string, arguments ...any) (T, error) {
-	rows, err := querier.Query(ctx, sql, arguments...)
-	if err != nil {
-		var zero T
-		return zero, err
-	}
-	return pgx.CollectOneRow(rows, pgx.RowToStructByNameLax[T])
 }

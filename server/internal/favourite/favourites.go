@@ -46,7 +46,7 @@ func (s *Service) AddFavourite(ctx context.Context, userID, listingID uuid.UUID)
 		case isFavourite:
 			return nil
 		case !activeOwnerID.Valid:
-			return listing.ErrNotFound
+			return apperror.ErrListingNotFound
 		case favouriteCount >= maxFavouriteCount:
 			return errLimitReached
 		}

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"thikana/server/internal/account"
+	"thikana/server/internal/apperror"
 )
 
 type sessionKey struct{}
@@ -18,7 +19,11 @@ type sessionKey struct{}
 func (h *handler) authenticate(next http.Handler) http.Handler {
 	return streamHandler(func(w http.ResponseWriter, r *http.Request) error {
 		if header := r.Header.Get("Authorization"); header != "" {
-			session, err := h.Accounts.Authenticate(r.Context(), strings.TrimPrefix(header, "Bearer "))
+			scheme, token, _ := strings.Cut(header, " ")
+			if !strings.EqualFold(scheme, "Bearer") {
+				return apperror.ErrUnauthenticated
+			}
+			session, err := h.Accounts.Authenticate(r.Context(), token)
 			if err != nil {
 				return err
 			}
@@ -32,7 +37,7 @@ func (h *handler) authenticate(next http.Handler) http.Handler {
 // requireSession is the validator's check for the bearerAuth scheme.
 func requireSession(_ context.Context, input *openapi3filter.AuthenticationInput) error {
 	if getUserID(input.RequestValidationInput.Request.Context()) == uuid.Nil {
-		return account.ErrUnauthenticated
+		return apperror.ErrUnauthenticated
 	}
 	return nil
 }

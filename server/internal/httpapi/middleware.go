@@ -2,19 +2,16 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"io"
 	"log/slog"
 	"net/http"
 	"runtime/debug"
+	"slices"
 	"time"
 
 	"github.com/felixge/httpsnoop"
+	"github.com/getkin/kin-openapi/openapi3"
 )
-
-// A 10 MB photo arrives in this time at 17 KB a second, and the app's resized photos at under 1 KB a second.
-const maxUploadDuration = 10 * time.Minute
 
 // LogRequests logs each request to router by its route pattern. A URL holds what the user searched
 // for and unguessable photo ids, so it is never logged.
@@ -63,35 +60,21 @@ func limitDuration(timeout time.Duration, next http.Handler) http.Handler {
 	})
 }
 
-// allowSlowUpload replaces the server's read and write timeouts: the body may take up to
-// maxUploadDuration, provided that it never stalls for stallTimeout.
-func allowSlowUpload(stallTimeout time.Duration, next http.Handler) http.Handler {
-	return limitDuration(maxUploadDuration, streamHandler(func(w http.ResponseWriter, r *http.Request) error {
-		controller := http.NewResponseController(w)
-		if err := controller.SetWriteDeadline(time.Now().Add(maxUploadDuration + stallTimeout)); err != nil {
-			return fmt.Errorf("extend write deadline: %w", err)
+// normalizeRequest rewrites two forms that the validator would refuse: HEAD for GET, and an optional
+// query parameter with an empty value, which means that it is absent.
+func normalizeRequest(parameters openapi3.Parameters, next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		r = r.Clone(r.Context())
+		if r.Method == http.MethodHead {
+			r.Method = http.MethodGet
 		}
-		r.Body = &progressReader{ReadCloser: r.Body, ctx: r.Context(), controller: controller, stallTimeout: stallTimeout}
+		query := r.URL.Query()
+		for _, parameter := range parameters {
+			if name := parameter.Value.Name; !parameter.Value.Required && slices.Equal(query[name], []string{""}) {
+				query.Del(name)
+				r.URL.RawQuery = query.Encode()
+			}
+		}
 		next.ServeHTTP(w, r)
-		return nil
-	}))
-}
-
-// progressReader extends the connection's read deadline before each read, until ctx ends or a read fails.
-type progressReader struct {
-	io.ReadCloser
-	ctx          context.Context
-	controller   *http.ResponseController
-	stallTimeout time.Duration
-	err          error
-}
-
-func (p *progressReader) Read(buffer []byte) (byteCount int, _ error) {
-	if p.err == nil {
-		p.err = errors.Join(p.ctx.Err(), p.controller.SetReadDeadline(time.Now().Add(p.stallTimeout)))
-	}
-	if p.err == nil {
-		byteCount, p.err = p.ReadCloser.Read(buffer)
-	}
-	return byteCount, p.err
+	})
 }

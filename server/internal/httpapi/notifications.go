@@ -7,7 +7,7 @@ import (
 )
 
 func (h *handler) RegisterDevice(ctx context.Context, request api.RegisterDeviceRequestObject) (api.RegisterDeviceResponseObject, error) {
-	return api.RegisterDevice204Response{}, h.Notifications.RegisterDevice(ctx, getUserID(ctx), *request.Body)
+	return api.RegisterDevice204Response{}, h.Notifications.RegisterDevice(ctx, getSession(ctx).ID, *request.Body)
 }
 
 func (h *handler) ListNotifications(ctx context.Context, _ api.ListNotificationsRequestObject) (api.ListNotificationsResponseObject, error) {

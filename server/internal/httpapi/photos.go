@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"thikana/server/internal/account"
 	"thikana/server/internal/apperror"
 	"thikana/server/internal/photo"
 )
@@ -54,7 +53,7 @@ func (h *handler) servePhoto(w http.ResponseWriter, r *http.Request, variant pho
 func (h *handler) uploadPhoto(w http.ResponseWriter, r *http.Request) error {
 	ownerID := getUserID(r.Context())
 	if ownerID == uuid.Nil {
-		return account.ErrUnauthenticated
+		return apperror.ErrUnauthenticated
 	}
 	if r.ContentLength > maxUploadBodyBytes {
 		return photo.ErrFileTooLarge

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"encoding/json"
 	"errors"
 	"fmt"
 	"net/http"
@@ -13,7 +14,6 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 
 	"thikana/server/api"
-	"thikana/server/internal/account"
 	"thikana/server/internal/apperror"
 )
 
@@ -39,7 +39,7 @@ func translateRequestError(err error) *apperror.Error {
 		return errSlowBody
 	}
 	if _, ok := errors.AsType[*openapi3filter.SecurityRequirementsError](err); ok {
-		return account.ErrUnauthenticated
+		return apperror.ErrUnauthenticated
 	}
 	if _, ok := errors.AsType[*routers.RouteError](err); ok {
 		return errRouteNotFound
@@ -49,6 +49,11 @@ func translateRequestError(err error) *apperror.Error {
 	}
 	if jsonError, ok := errors.AsType[*api.UnmarshalingParamError](err); ok {
 		return newViolation([]string{jsonError.ParamName}, "is malformed")
+	}
+
+	// The validator takes 20000.0 for an integer, and the decoder does not.
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
+		return newViolation([]string{typeError.Field}, "is malformed")
 	}
 
 	var path []string

@@ -2,10 +2,12 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -29,6 +31,16 @@ var loadSpecification = sync.OnceValues(api.LoadSpecification)
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	openapi3.DefineStringFormatValidator("date", openapi3.NewCallbackValidator(validateDate))
+}
+
+// validateDate accepts the dates that exist in PostgreSQL's calendar, which has no year 0.
+func validateDate(text string) error {
+	date, err := time.Parse(time.DateOnly, text)
+	if err == nil && date.Year() == 0 {
+		return errors.New("year must be at least 1")
+	}
+	return err
 }
 
 // NewRouter returns the handler for every route.
@@ -54,7 +66,8 @@ func NewRouter(config config.Config, services Services) (http.Handler, error) {
 	for path, pathItem := range specification.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			if !slices.Contains(operation.Tags, "stream") {
-				mountBuffered(method+" "+path, h.authenticate(limiter.limitRate(operation.OperationID, generatedServer)))
+				route := normalizeRequest(operation.Parameters, generatedServer)
+				mountBuffered(method+" "+path, h.authenticate(limiter.limitRate(operation.OperationID, route)))
 			}
 		}
 	}

@@ -10,6 +10,6 @@ import (
 func (h *handler) openSocket(w http.ResponseWriter, r *http.Request) error {
 	return h.Sockets.ServeSocket(w, r, func(ctx context.Context, token string) (realtime.Session, error) {
 		session, err := h.Accounts.Authenticate(ctx, token)
-		return realtime.Session{ID: session.ID, UserID: session.UserID}, err
+		return realtime.Session(session), err
 	})
 }

@@ -12,6 +12,7 @@ import (
 	"thikana/server/api"
 	"thikana/server/internal/geocode"
 	"thikana/server/internal/phone"
+	"thikana/server/internal/usertext"
 )
 
 const (
@@ -34,7 +35,7 @@ func (s *Service) applyInput(listing api.Listing, input api.ListingInput) api.Li
 	listing.MealsIncluded = input.MealsIncluded
 	listing.AreaSquareFeet = input.AreaSquareFeet
 	listing.BathroomCount = input.BathroomCount
-	listing.BuildingName = normalizeLine(input.BuildingName)
+	listing.BuildingName = normalizeOptionalLine(input.BuildingName)
 	listing.BachelorsAllowed = input.BachelorsAllowed
 	listing.PetsAllowed = input.PetsAllowed
 	listing.Lat = roundCoordinate(input.Lat)
@@ -93,13 +94,12 @@ func isRentedPerBed(propertyType *api.PropertyType) bool {
 	return propertyType != nil && (*propertyType == api.PropertyTypePg || *propertyType == api.PropertyTypeSharedRoom)
 }
 
-// normalizeLine collapses white space, and returns nil for blank text.
-func normalizeLine(text *string) *string {
-	words := strings.Fields(getValueOr(text, ""))
-	if len(words) == 0 {
-		return nil
+// normalizeOptionalLine returns nil for blank text.
+func normalizeOptionalLine(typed *string) *string {
+	if line := usertext.NormalizeLine(getValueOr(typed, "")); line != "" {
+		return &line
 	}
-	return new(strings.Join(words, " "))
+	return nil
 }
 
 // normalizePhone keeps an invalid number as typed, since a draft may be incomplete.
@@ -107,7 +107,7 @@ func normalizePhone(typed *string) *string {
 	if normalized, isValid := phone.Normalize(getValueOr(typed, "")); isValid {
 		return &normalized
 	}
-	return normalizeLine(typed)
+	return normalizeOptionalLine(typed)
 }
 
 func roundCoordinate(degrees *float64) *float64 {

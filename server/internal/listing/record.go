@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"thikana/server/api"
+	"thikana/server/internal/apperror"
 	"thikana/server/internal/database"
 	"thikana/server/internal/photo"
 )
@@ -56,11 +57,11 @@ func (r record) buildOwnerView(now time.Time) api.Listing {
 	return view
 }
 
-// queryRecord returns the first row that clauses select, or ErrNotFound.
+// queryRecord returns the first row that clauses select, or apperror.ErrListingNotFound.
 func queryRecord(ctx context.Context, querier database.Querier, clauses string, arguments ...any) (record, error) {
 	stored, err := database.QueryOne[record](ctx, querier, selectRecords+clauses, arguments...)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return record{}, ErrNotFound
+		return record{}, apperror.ErrListingNotFound
 	}
 	if err != nil {
 		return record{}, fmt.Errorf("read listing: %w", err)

@@ -33,7 +33,7 @@ func (s *Service) DeleteListing(ctx context.Context, ownerID, listingID uuid.UUI
 }
 
 // RemoveListing removes any owner's listing, and revokes the photos that no other listing shows.
-// It returns ErrNotFound for an unknown listingID.
+// It returns apperror.ErrListingNotFound for an unknown listingID.
 func RemoveListing(ctx context.Context, tx pgx.Tx, now time.Time, listingID uuid.UUID) error {
 	// The owner's row comes first, as in changeListing.
 	_, err := tx.Exec(ctx, `SELECT FROM users WHERE id = (SELECT owner_id FROM listings WHERE id = $1) FOR NO KEY UPDATE`, listingID)

@@ -15,13 +15,7 @@ import (
 	"thikana/server/internal/geocode"
 )
 
-// ErrNotFound also covers a listing that the caller may not read or change.
-var ErrNotFound = apperror.New(apperror.KindNotFound, "listing_not_found", "This listing is no longer available")
-
-var (
-	errRemoved       = apperror.New(apperror.KindConflict, "listing_removed", "This listing has been deleted")
-	errOwnerDisabled = apperror.New(apperror.KindUnauthenticated, "unauthenticated", "Please sign in to continue")
-)
+var errRemoved = apperror.New(apperror.KindConflict, "listing_removed", "This listing has been deleted")
 
 // Service holds the package's rules and their SQL.
 type Service struct {
@@ -48,7 +42,7 @@ func (s *Service) changeListing(ctx context.Context, ownerID, listingID uuid.UUI
 			return fmt.Errorf("lock owner: %w", err)
 		}
 		if result.RowsAffected() == 0 {
-			return errOwnerDisabled
+			return apperror.ErrUnauthenticated
 		}
 		if err := change(tx); err != nil {
 			return err

@@ -15,10 +15,7 @@ import (
 	"thikana/server/internal/clock"
 )
 
-var (
-	errListingNotFound = apperror.New(apperror.KindNotFound, "listing_not_found", "This home is no longer available")
-	errOwnListing      = apperror.New(apperror.KindInvalid, "own_listing", "You cannot report your own listing")
-)
+var errOwnListing = apperror.New(apperror.KindInvalid, "own_listing", "You cannot report your own listing")
 
 // Service takes users' reports.
 type Service struct {
@@ -38,7 +35,7 @@ func (s *Service) ReportListing(ctx context.Context, reporterID uuid.UUID, repor
 	err := s.pool.QueryRow(ctx, `SELECT owner_id FROM listings WHERE id = $1 AND published_at IS NOT NULL`, report.ListingID).Scan(&ownerID)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
-		return errListingNotFound
+		return apperror.ErrListingNotFound
 	case err != nil:
 		return fmt.Errorf("read reported listing: %w", err)
 	case ownerID == reporterID:

@@ -32,28 +32,44 @@ type delivery struct {
 	sendError     error
 }
 
-// DeliverNotifications sends every due notification. A gateway failure is logged and retried in a later run.
+// DeliverNotifications sends every due notification. A batch for messages precedes each batch for the
+// other topics, so a burst of alerts delays a message by one batch at most. A gateway failure is logged
+// and retried in a later run.
 func (s *Service) DeliverNotifications(ctx context.Context) error {
-	// Each batch starts after the previous one, so it skips the index entries of delivered rows.
+	// Each batch of a burst starts after the previous one, so it skips the index entries of delivered rows.
 	var previous delivery
 	for {
-		deliveries, err := database.QueryAll[delivery](ctx, s.pool, `
-			SELECT id, user_id, title, body, target, created_at, next_attempt_at, `+isPermittedSQL+` AS is_permitted
-			FROM notifications WHERE next_attempt_at <= $1 AND (next_attempt_at, id) > ($2, $3)
-			ORDER BY next_attempt_at, id LIMIT $4`,
-			database.PlanEachCall, s.clock.Now(), previous.NextAttemptAt, previous.ID, deliveryBatchSize)
+		messages, err := s.deliverBatch(ctx, `topic = 'message'`, delivery{})
 		if err != nil {
-			return fmt.Errorf("read notification outbox: %w", err)
-		}
-		if len(deliveries) == 0 {
-			return nil
-		}
-		s.sendBatch(ctx, deliveries)
-		if err := s.recordAttempts(ctx, deliveries); err != nil {
 			return err
 		}
-		previous = deliveries[len(deliveries)-1]
+		others, err := s.deliverBatch(ctx, `topic <> 'message'`, previous)
+		if err != nil {
+			return err
+		}
+		if len(others) > 0 {
+			previous = others[len(others)-1]
+		} else if len(messages) < deliveryBatchSize {
+			return nil
+		}
 	}
+}
+
+// deliverBatch attempts the due notifications that meet topicSQL and come after previous, and returns them.
+func (s *Service) deliverBatch(ctx context.Context, topicSQL string, previous delivery) ([]delivery, error) {
+	deliveries, err := database.QueryAll[delivery](ctx, s.pool, `
+		SELECT id, user_id, title, body, target, created_at, next_attempt_at, `+isPermittedSQL+` AS is_permitted
+		FROM notifications WHERE `+topicSQL+` AND next_attempt_at <= $1 AND (next_attempt_at, id) > ($2, $3)
+		ORDER BY next_attempt_at, id LIMIT $4`,
+		database.PlanEachCall, s.clock.Now(), previous.NextAttemptAt, previous.ID, deliveryBatchSize)
+	if err != nil {
+		return nil, fmt.Errorf("read notification outbox: %w", err)
+	}
+	if len(deliveries) == 0 {
+		return nil, nil
+	}
+	s.sendBatch(ctx, deliveries)
+	return deliveries, s.recordAttempts(ctx, deliveries)
 }
 
 // sendBatch sets the sendError of each delivery. One user's notifications go out in order.

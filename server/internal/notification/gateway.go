@@ -12,9 +12,12 @@ import (
 	"thikana/server/internal/realtime"
 )
 
+const maxDevicesPerUser = 10
+
 // PushGateway delivers notifications to a user's devices.
 type PushGateway interface {
-	Register(ctx context.Context, userID uuid.UUID, device api.DeviceRegistration) error
+	// Register adds a device for as long as the session lasts.
+	Register(ctx context.Context, sessionID uuid.UUID, device api.DeviceRegistration) error
 	// Send may be repeated with the same notification.ID after a failure. It is called concurrently
 	// for different users.
 	Send(ctx context.Context, userID uuid.UUID, notification api.Notification) error
@@ -29,14 +32,24 @@ type socketGateway struct {
 	pool *pgxpool.Pool
 }
 
-// Register assigns the device's token to userID, whoever held it before.
-func (g *socketGateway) Register(ctx context.Context, userID uuid.UUID, device api.DeviceRegistration) error {
+// Register assigns the device's token to sessionID, whoever held it before, and keeps the user's
+// latest maxDevicesPerUser devices. It does nothing for a session that has just been revoked.
+func (g *socketGateway) Register(ctx context.Context, sessionID uuid.UUID, device api.DeviceRegistration) error {
 	_, err := g.pool.Exec(ctx, `
-		INSERT INTO devices (token, user_id, platform) VALUES ($1, $2, $3)
-		ON CONFLICT (token) DO UPDATE SET user_id = $2, platform = $3`,
-		device.Token, userID, device.Platform)
+		INSERT INTO devices (token, platform, session_id) SELECT $1, $2, id FROM sessions WHERE id = $3 FOR KEY SHARE
+		ON CONFLICT (token) DO UPDATE SET platform = $2, session_id = $3, registration_number = DEFAULT`,
+		device.Token, device.Platform, sessionID)
 	if err != nil {
 		return fmt.Errorf("register device: %w", err)
+	}
+	_, err = g.pool.Exec(ctx, `
+		DELETE FROM devices WHERE registration_number IN (
+			SELECT registration_number FROM devices JOIN sessions ON sessions.id = session_id
+			WHERE user_id = (SELECT user_id FROM sessions WHERE id = $1)
+			ORDER BY registration_number DESC OFFSET $2
+		)`, sessionID, maxDevicesPerUser)
+	if err != nil {
+		return fmt.Errorf("delete oldest devices: %w", err)
 	}
 	return nil
 }

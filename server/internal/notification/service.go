@@ -32,9 +32,9 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, gateway PushGateway) *Ser
 	return &Service{pool: pool, clock: clock, gateway: gateway}
 }
 
-// RegisterDevice passes the device of userID to the gateway.
-func (s *Service) RegisterDevice(ctx context.Context, userID uuid.UUID, device api.DeviceRegistration) error {
-	return s.gateway.Register(ctx, userID, device)
+// RegisterDevice passes the device of sessionID to the gateway.
+func (s *Service) RegisterDevice(ctx context.Context, sessionID uuid.UUID, device api.DeviceRegistration) error {
+	return s.gateway.Register(ctx, sessionID, device)
 }
 
 // ListNotifications returns the oldest unacknowledged notifications of userID.
@@ -64,16 +64,8 @@ func (s *Service) AcknowledgeNotifications(ctx context.Context, userID uuid.UUID
 
 // DeleteOldNotifications deletes the notifications older than retentionPeriod, delivered or not.
 func (s *Service) DeleteOldNotifications(ctx context.Context) error {
-	for {
-		result, err := s.pool.Exec(ctx, `
-			DELETE FROM notifications WHERE id = ANY(ARRAY(
-				SELECT id FROM notifications WHERE created_at < $1 LIMIT $2 FOR UPDATE SKIP LOCKED
-			))`, s.clock.Now().Add(-retentionPeriod), deletionBatchSize)
-		if err != nil {
-			return fmt.Errorf("delete old notifications: %w", err)
-		}
-		if result.RowsAffected() < deletionBatchSize {
-			return nil
-		}
-	}
+	return database.DeleteInBatches(ctx, s.pool, s.clock.Now().Add(-retentionPeriod), deletionBatchSize, `
+		DELETE FROM notifications WHERE id = ANY(ARRAY(
+			SELECT id FROM notifications WHERE created_at < $1 LIMIT $2 FOR UPDATE SKIP LOCKED
+		))`)
 }

@@ -29,7 +29,11 @@ func listenForEvents(ctx context.Context, hub *Hub) error {
 			hub.setListening(false)
 			config := hub.pool.Config().ConnConfig
 			config.RuntimeParams["application_name"] = ListenerApplicationName
-			return pgx.ConnectConfig(ctx, config)
+			connection, err := pgx.ConnectConfig(ctx, config)
+			if err != nil {
+				return nil, err
+			}
+			return connection, database.ScanTimesInUTC(ctx, connection)
 		},
 		LogError: func(ctx context.Context, err error) {
 			if ctx.Err() == nil {

@@ -11,6 +11,7 @@ import (
 
 	"thikana/server/api"
 	"thikana/server/internal/apperror"
+	"thikana/server/internal/database"
 )
 
 const (
@@ -33,7 +34,7 @@ func (s *Service) RecordEvent(ctx context.Context, userID uuid.UUID, event api.C
 		var ownerID uuid.UUID
 		err := tx.QueryRow(ctx, `SELECT owner_id FROM listings WHERE id = $1 AND published_at IS NOT NULL`, event.ListingID).Scan(&ownerID)
 		if errors.Is(err, pgx.ErrNoRows) {
-			return errListingNotFound
+			return apperror.ErrListingNotFound
 		}
 		if err != nil {
 			return fmt.Errorf("read listing owner: %w", err)
@@ -82,17 +83,6 @@ func countView(ctx context.Context, tx pgx.Tx, userID uuid.NullUUID, event api.C
 
 // DeleteOldEvents deletes the events older than eventRetention. The counters stay.
 func (s *Service) DeleteOldEvents(ctx context.Context) error {
-	cutoff := s.clock.Now().Add(-eventRetention)
-	for {
-		result, err := s.pool.Exec(ctx, `
-			DELETE FROM contact_events
-			WHERE id = ANY(ARRAY(SELECT id FROM contact_events WHERE occurred_at < $1 LIMIT $2))`,
-			cutoff, deletionBatchSize)
-		if err != nil {
-			return fmt.Errorf("delete old events: %w", err)
-		}
-		if result.RowsAffected() < deletionBatchSize {
-			return nil
-		}
-	}
+	return database.DeleteInBatches(ctx, s.pool, s.clock.Now().Add(-eventRetention), deletionBatchSize, `
+		DELETE FROM contact_events WHERE id = ANY(ARRAY(SELECT id FROM contact_events WHERE occurred_at < $1 LIMIT $2))`)
 }

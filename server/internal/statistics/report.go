@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"thikana/server/api"
+	"thikana/server/internal/apperror"
 	"thikana/server/internal/database"
 )
 
@@ -45,7 +46,7 @@ func (s *Service) GetListingStats(ctx context.Context, ownerID, listingID uuid.U
 		return api.ListingStats{}, fmt.Errorf("read daily counters: %w", err)
 	}
 	if len(rows) == 0 {
-		return api.ListingStats{}, errListingNotFound
+		return api.ListingStats{}, apperror.ErrListingNotFound
 	}
 
 	daily := make(map[string]api.DailyCounters, len(rows))

@@ -23,8 +23,8 @@ import (
 	"thikana/server/internal/tile/tiletest"
 )
 
-// newQueue returns a Service that can only call renderOnce.
-func newQueue(t *testing.T, slotCount int64) *Service {
+// newRenderOnlyService returns a Service that can only call renderOnce.
+func newRenderOnlyService(t *testing.T, slotCount int64) *Service {
 	cache, err := openDiskCache(t.TempDir(), 1<<20)
 	require.NoError(t, err)
 	return &Service{cache: cache, renderSlots: semaphore.NewWeighted(slotCount)}
@@ -40,7 +40,7 @@ func renderSlowly(duration time.Duration, renderCount *atomic.Int32) func() ([]b
 
 func TestSimultaneousRequestsRenderOnce(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		service := newQueue(t, 2)
+		service := newRenderOnlyService(t, 2)
 		var renderCount atomic.Int32
 		var requests sync.WaitGroup
 		for range 20 {
@@ -58,7 +58,7 @@ func TestSimultaneousRequestsRenderOnce(t *testing.T) {
 
 func TestRequestsBeyondTheRenderSlotsTimeOutWithoutRendering(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		service := newQueue(t, 2)
+		service := newRenderOnlyService(t, 2)
 		var renderCount, busyCount atomic.Int32
 		var requests sync.WaitGroup
 		for _, fileName := range []string{"a", "b", "c", "d", "e"} {
@@ -80,14 +80,14 @@ func TestCancelledRequestRendersNothing(t *testing.T) {
 	cancel()
 	var renderCount atomic.Int32
 
-	_, err := newQueue(t, 1).renderOnce(ctx, "tile", renderSlowly(0, &renderCount))
+	_, err := newRenderOnlyService(t, 1).renderOnce(ctx, "tile", renderSlowly(0, &renderCount))
 
 	require.ErrorIs(t, err, context.Canceled)
 	require.Zero(t, renderCount.Load())
 }
 
 func TestTileIsServedWhenTheCacheCannotBeWritten(t *testing.T) {
-	service := newQueue(t, 1)
+	service := newRenderOnlyService(t, 1)
 	service.cache.directory = filepath.Join(tiletest.WriteFile(t, "file", nil), "file")
 
 	actual, err := service.renderOnce(t.Context(), "tile", renderSlowly(0, new(atomic.Int32)))

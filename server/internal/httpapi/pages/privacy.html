@@ -9,7 +9,7 @@
         <dt>Your account</dt>
         <dd>Your e-mail address, name, phone number if you give one, notification settings, the date you joined, and whether the account is suspended.</dd>
         <dt>Sign-in</dt>
-        <dd>A record of each sign-in, for up to 180 days. Each code is kept in scrambled form for about two days.</dd>
+        <dd>A record of each sign-in, for up to 180 days. Each code is kept in scrambled form for up to two days.</dd>
         <dt>Your listings and drafts</dt>
         <dd>Their details, map position, contact number and photos. We remove camera and location data from photos.</dd>
         <dt>Favourites and saved searches</dt>

@@ -58,18 +58,18 @@ func (p *bundledPlacer) placeName(name *bundledName) *Label {
 	if len(options) == 0 {
 		return nil
 	}
-	rivals := p.findNamesNear(name.position.Bound(), conflictDistance)
-	rivals = rivals[:slices.Index(rivals, name)]
+	higherPriorityNames := p.findNamesNear(name.position.Bound(), conflictDistance)
+	higherPriorityNames = higherPriorityNames[:slices.Index(higherPriorityNames, name)]
 	for _, option := range options {
-		isBlockedBy := func(rival *bundledName) bool {
-			if planar.Distance(rival.position, name.position)*p.worldSize > conflictDistance ||
-				!slices.ContainsFunc(p.listOptions(rival), option.conflictsWith) {
+		isBlockedBy := func(other *bundledName) bool {
+			if planar.Distance(other.position, name.position)*p.worldSize > conflictDistance ||
+				!slices.ContainsFunc(p.listOptions(other), option.conflictsWith) {
 				return false
 			}
-			placed := p.placeName(rival)
+			placed := p.placeName(other)
 			return placed != nil && option.conflictsWith(*placed)
 		}
-		if !slices.ContainsFunc(rivals, isBlockedBy) {
+		if !slices.ContainsFunc(higherPriorityNames, isBlockedBy) {
 			p.results[name] = &option
 			break
 		}

@@ -50,7 +50,7 @@ func placeStreetLabels(labels []Label, features feature.Set, blockBound orb.Boun
 		}
 		slices.SortStableFunc(points, func(a, b feature.Feature) int { return cmp.Compare(a.MinZoom, b.MinZoom) })
 		for _, point := range points {
-			if !placer.hasEarlierTwin(point, features[rule.class]) {
+			if !placer.hasEarlierDuplicate(point, features[rule.class]) {
 				placer.placePoint(point, rule.style)
 			}
 		}
@@ -59,9 +59,9 @@ func placeStreetLabels(labels []Label, features feature.Set, blockBound orb.Boun
 	return placer.labels
 }
 
-// hasEarlierTwin reports whether a block to the north or the west has point's name nearby. OpenStreetMap often
+// hasEarlierDuplicate reports whether a block to the north or the west has point's name nearby. OpenStreetMap often
 // has several points for one place, and an archive tile repeats those that lie just beyond its edges.
-func (p *streetPlacer) hasEarlierTwin(point feature.Feature, others []feature.Feature) bool {
+func (p *streetPlacer) hasEarlierDuplicate(point feature.Feature, others []feature.Feature) bool {
 	worldSize := feature.ComputeWorldSize(p.zoom)
 	return slices.ContainsFunc(others, func(other feature.Feature) bool {
 		if other.Name != point.Name {
