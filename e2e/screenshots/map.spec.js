@@ -14,9 +14,15 @@ async function showPlace(phone, text) {
   await waitForResult(phone);
 }
 
-/** The event skips the hit test, as a pin can lie under the search bar. */
-function pressPin(phone, index) {
-  return phone.getButton(/^₹/).nth(index).dispatchEvent('click');
+/** Presses the rent pin that is `rank`-th nearest to the middle of the screen. */
+function pressPin(phone, rank) {
+  return phone.getButton(/^₹/).evaluateAll((pins, index) => {
+    const measureOffset = (pin) => {
+      const { x, y } = pin.getBoundingClientRect();
+      return Math.hypot(x - innerWidth / 2, y - innerHeight / 2);
+    };
+    pins.sort((first, second) => measureOffset(first) - measureOffset(second))[index].click();
+  }, rank);
 }
 
 test('map', async ({ phone, capture }) => {
@@ -35,15 +41,13 @@ test('map', async ({ phone, capture }) => {
   await showPlace(phone, 'HSR Layout');
   await capture('map-locality');
 
-  await getMap(phone).click({ button: 'right', position: { x: 4, y: 300 } });
+  await phone.page.mouse.click(290, 300, { button: 'right' });
   await capture('map-workplace-sheet');
   await phone.pressButton('Set as my workplace');
-  await pressPin(phone, 0);
+  await pressPin(phone, 2);
   await getPreviewCard(phone).click();
   await phone.pressButton('Back');
-  await pressPin(phone, 1);
-  await phone.pressButton(/ favourites$/);
-  await pressPin(phone, 2);
+  await pressPin(phone, 0);
   await capture('map-preview');
   await getMap(phone).dispatchEvent('click');
   await phone.pressButton(/^List/);

@@ -16,7 +16,9 @@ const PlaceSearch = ({ center, placeholder = 'Locality, landmark or PIN', onSele
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [submitCount, setSubmitCount] = useState(0);
-  const search = usePlaceSearch(text.trim(), center);
+  // The keyboard resizes the map behind this screen, which must not repeat the search.
+  const [initialCenter] = useState(center);
+  const search = usePlaceSearch(text.trim(), initialCenter);
 
   const handleSelect = (place) => {
     Keyboard.dismiss();
