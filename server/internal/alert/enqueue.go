@@ -17,19 +17,21 @@ import (
 const dueMatchBatchSize = 500
 
 // takeDueAlertsQuery consumes every pending match of the selected searches. A search whose matches
-// have all lapsed returns no row and starts no new window.
+// have all lapsed returns no row and starts no new window. LIMIT and the second `= ANY ($1)` keep
+// the lookups on primary keys: with stale statistics on pending_matches, a join scans all listings.
 var takeDueAlertsQuery = `
 	WITH matches AS (
 		DELETE FROM pending_matches WHERE saved_search_id = ANY ($1) RETURNING saved_search_id, listing_id
 	), alerts AS (
-		SELECT saved.id, count(*) AS listing_count, (array_agg(listings.id))[1] AS listing_id
-		FROM matches
-		JOIN saved_searches AS saved ON saved.id = matches.saved_search_id
-		JOIN listings ON listings.id = matches.listing_id
-		WHERE ` + alertPredicate + `
-		GROUP BY saved.id
+		SELECT matches.saved_search_id AS id, count(*) AS listing_count, (array_agg(matches.listing_id))[1] AS listing_id
+		FROM matches CROSS JOIN LATERAL (
+			SELECT FROM saved_searches AS saved, listings
+			WHERE saved.id = matches.saved_search_id AND listings.id = matches.listing_id AND ` + alertPredicate + `
+			LIMIT 1
+		) AS recheck
+		GROUP BY matches.saved_search_id
 	)
-	UPDATE saved_searches AS saved SET last_alerted_at = $2 FROM alerts WHERE saved.id = alerts.id
+	UPDATE saved_searches AS saved SET last_alerted_at = $2 FROM alerts WHERE saved.id = ANY ($1) AND saved.id = alerts.id
 	RETURNING saved.id AS search_id, saved.name AS search_name, saved.user_id, alerts.listing_count, alerts.listing_id`
 
 // dueAlert is one notification to send. ListingID is any one of its listings.
