@@ -5,7 +5,8 @@ info:
   description: >-
     Amounts are whole rupees. Text limits count Unicode code points. Photo URLs are relative to the
     server's address. A resource that belongs to another user is a 404. Operations tagged `stream`
-    carry binary data or a socket, and their handlers are mounted outside the generated server.
+    carry binary data or a socket, and their handlers are mounted outside the generated server. An
+    optional query parameter with an empty value is absent. Times are UTC.
 security:
   - bearerAuth: []
 
@@ -811,6 +812,7 @@ paths:
       operationId: registerDevice
       tags: [notifications]
       summary: Register a device for notifications
+      description: Lasts until the session ends. A user keeps their latest 10.
       requestBody:
         required: true
         content:
@@ -1038,6 +1040,7 @@ components:
         photoIds:
           description: The first is the cover
           type: array
+          nullable: true
           maxItems: 10
           uniqueItems: true
           items: { $ref: '#/components/schemas/Id' }
@@ -1276,6 +1279,7 @@ components:
         kind: { $ref: '#/components/schemas/EventKind' }
         installationId:
           description: Required without a token
+          nullable: true
           allOf: [{ $ref: '#/components/schemas/Id' }]
     Counters:
       type: object
