@@ -69,6 +69,7 @@ test('My Listings while loading, failing, offline and empty', async ({ phone, ap
   await capture('my-listings-error');
   await phone.setOffline(true);
   await phone.launch();
+  await expect(phone.getText('No connection')).toBeVisible();
   await capture('my-listings-offline');
   await phone.page.unrouteAll();
   await phone.setOffline(false);

@@ -106,6 +106,15 @@ describe('the steps', () => {
     expect(await saveDraft(app)).toMatchObject(position);
   });
 
+  test('choosing a whole city asks for the locality', async () => {
+    const app = await openEditor('draft', 'Location');
+
+    await app.press('Search for the area');
+    await app.press('Pune');
+
+    expect(await screen.findByText(/centre of Pune. Now search for your locality/)).toBeOnTheScreen();
+  });
+
   test('a pin far from any town says so', async () => {
     await openEditor('draft', 'Location', { routes: { 'GET /places/reverse': { places: [] } } });
 

@@ -7,6 +7,7 @@ import Text from '../../components/common/Text';
 import PinMap from '../../components/map/PinMap';
 import useLocateUser from '../../hooks/useLocateUser';
 import { ownerSizes } from '../../theme/owner';
+import { showInfoToast } from '../../utils/feedback';
 import CoordinatesSheet from './CoordinatesSheet';
 import LocalityChoice from './LocalityChoice';
 import LocationSources from './LocationSources';
@@ -22,6 +23,11 @@ const LocationStep = ({ form, errors, onChange }) => {
   const movePin = ({ lat, lng }, localityId) => {
     closeDialog();
     onChange({ lat, lng, localityId, localityName: null, city: null });
+  };
+
+  const handleSelectPlace = (place) => {
+    movePin(place, place.id);
+    if (place.kind === 'city') showInfoToast(`The pin is at the centre of ${place.name}. Now search for your locality`);
   };
 
   const handleLocate = async () => {
@@ -41,7 +47,7 @@ const LocationStep = ({ form, errors, onChange }) => {
         />
         {point && (
           <>
-            <Text variant="label">Tap the map to put the pin on your building.</Text>
+            <Text variant="label">Tap the map to mark your building.</Text>
             <Card isFlush>
               <PinMap point={point} onChange={(newPoint) => movePin(newPoint, form.localityId)} style={styles.map} />
             </Card>
@@ -58,7 +64,7 @@ const LocationStep = ({ form, errors, onChange }) => {
         onChangeText={(buildingName) => onChange({ buildingName })}
       />
       {openDialog === 'search' && (
-        <PlaceSearchModal center={point} onSelect={(place) => movePin(place, place.id)} onClose={closeDialog} />
+        <PlaceSearchModal center={point} onSelect={handleSelectPlace} onClose={closeDialog} />
       )}
       {openDialog === 'paste' && (
         <CoordinatesSheet onSelect={(newPoint) => movePin(newPoint, null)} onClose={closeDialog} />
