@@ -14,11 +14,10 @@ const (
 	maxDistrictDistanceMeters = 150_000
 	maxBranchDistanceMeters   = 20_000
 	maxOfficeDistanceMeters   = 8_000
-	// sortingDistrictLength is the number of leading digits that the PIN codes of one city share.
-	sortingDistrictLength = 3
-	// minMetroShare is the share of its PIN codes that lie among curated places when a sorting district is a metro.
-	minMetroShare = 0.7
 )
+
+// metroPINPrefixes start the PIN codes of a metro that has no rural ones: the curated table covers its whole area.
+var metroPINPrefixes = []string{"110", "380", "400", "411", "500", "560", "600", "700"}
 
 // misplacedOffices are known to be wrong although their coordinates pass every check. The keys are PIN and name.
 var misplacedOffices = map[[2]string]bool{
@@ -41,13 +40,10 @@ func clearImplausibleCoordinates(offices []postOffice, territory *territory) {
 	}
 }
 
-// correctPINCenters trusts the curated rows over India Post. A PIN code that is far from all of its rows moves to
-// their medoid, and one of a metro that is far from every row is deleted.
+// correctPINCenters moves a PIN code that is far from all of its curated rows to their medoid.
 func correctPINCenters(pinCenters map[string]geocode.Point, rows []curatedRow) {
-	var curatedPoints geocode.PointIndex
 	pointsByPIN := map[string][]geocode.Point{}
-	for index, row := range rows {
-		curatedPoints.Add(index, row.GetPoint())
+	for _, row := range rows {
 		pointsByPIN[row.pin] = append(pointsByPIN[row.pin], row.GetPoint())
 	}
 	for pin, medoid := range findMedoids(pointsByPIN) {
@@ -58,20 +54,17 @@ func correctPINCenters(pinCenters map[string]geocode.Point, rows []curatedRow) {
 			pinCenters[pin] = medoid
 		}
 	}
+}
 
-	pinCounts, remotePINs := map[string]int{}, map[string][]string{}
-	for pin, center := range pinCenters {
-		district := pin[:sortingDistrictLength]
-		pinCounts[district]++
-		if len(curatedPoints.FindWithin(center, maxOfficeDistanceMeters)) == 0 {
-			remotePINs[district] = append(remotePINs[district], pin)
-		}
+// deleteRemotePINCenters deletes each PIN code of a metro that is far from every curated row.
+func deleteRemotePINCenters(pinCenters map[string]geocode.Point, rows []curatedRow) {
+	var curatedPoints geocode.PointIndex
+	for index, row := range rows {
+		curatedPoints.Add(index, row.GetPoint())
 	}
-	for district, pins := range remotePINs {
-		if 1-float64(len(pins))/float64(pinCounts[district]) >= minMetroShare {
-			for _, pin := range pins {
-				delete(pinCenters, pin)
-			}
+	for pin, center := range pinCenters {
+		if slices.Contains(metroPINPrefixes, pin[:3]) && len(curatedPoints.FindWithin(center, maxOfficeDistanceMeters)) == 0 {
+			delete(pinCenters, pin)
 		}
 	}
 }

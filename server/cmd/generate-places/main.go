@@ -54,7 +54,9 @@ func generatePlaces(paths filePaths) error {
 		return err
 	}
 	correctPINCenters(pinCenters, curatedRows)
+	deleteRemotePINCenters(pinCenters, curatedRows)
 	offices = repairCoordinates(offices, pinCenters)
+	// territory indexes towns by position, so the deletion works on a copy.
 	towns = slices.DeleteFunc(slices.Clone(towns), territory.isMisplaced)
 	records := assignIDs(mergeSources(curatedRows, towns, offices), previousRecords)
 

@@ -1,7 +1,5 @@
 package geocode
 
-import "thikana/server/api"
-
 const (
 	// maxRangeWordCount is the length of the longest names, such as "Salt Lake City Sector 5".
 	maxRangeWordCount = 5
@@ -32,34 +30,39 @@ func (g *Gazetteer) matchWordRanges(results *ranking, words []string) {
 // matchWordRange matches words[start:end], and reports whether it is a curated place's name.
 func (g *Gazetteer) matchWordRange(results *ranking, words []string, start, end int) bool {
 	part := words[start:end]
-	if len(part) == 1 && measureDistinctiveLength(part) < minAddressWordLength {
+	length := measureDistinctiveLength(part)
+	if len(part) == 1 && length < minAddressWordLength {
 		return false
 	}
-	penalty := float64(len(words)-len(part)) * penaltyOmittedWord
-	isAmongUnknownWords := countNameWords(part) < countNameWords(words)
-	if isAmongUnknownWords {
-		// An address goes from the particular to the general, so an earlier name is the better answer.
-		penalty += penaltyAddressPart + penaltyLaterWord*float64(start)
-	}
-	if isNumberedDivision(part) {
-		penalty += penaltyAddressPart
-	}
-	typed, length := newNameEntry(0, part), measureDistinctiveLength(part)
-
 	// Almost any word is the name of some village, so only a curated or nearby place is likely to be meant.
 	isLikely := func(entry *nameEntry) bool {
 		place := &g.places[entry.placeIndex]
-		if entry.isFragment || place.Kind == api.PlaceKindCity && place.IsCurated && isAmongUnknownWords {
+		return !entry.isFragment && (place.IsCurated || length >= minAddressOfficeLength && results.isNearby(place))
+	}
+	penalty := float64(len(words)-len(part)) * penaltyOmittedWord
+	if isNumberedDivision(part) {
+		penalty += penaltyAddressPart
+	}
+	isAccepted := isLikely
+	toleratesTypos := !isQualifier(part[0]) && !isQualifier(part[len(part)-1])
+
+	if isAmongOtherNames := countNameWords(part) < countNameWords(words); isAmongOtherNames {
+		// A whole metro is no answer to an address in it, and "Gurgaon" is no typo for Goregaon.
+		if g.findCuratedCity(part) != nil {
 			return false
 		}
-		return place.IsCurated || length >= minAddressOfficeLength && results.isNearby(place)
+		// An address goes from the particular to the general, so an earlier name is the better answer.
+		penalty += penaltyAddressPart + penaltyLaterWord*float64(start)
+		toleratesTypos = toleratesTypos && len(part) == 1 && length >= minAddressTypoLength
+	} else if length > 0 {
+		isAccepted = acceptAny
 	}
-	isCurated := g.matchExactly(results, typed, penalty, func(entry *nameEntry) bool {
-		return isLikely(entry) || !isAmongUnknownWords && length > 0
-	})
-	isTrimmed := !isQualifier(part[0]) && !isQualifier(part[len(part)-1])
-	if !isCurated && isTrimmed && (!isAmongUnknownWords || length >= minAddressTypoLength && len(part) == 1) {
+
+	if g.matchExactly(results, newSearchName(part), penalty, isAccepted) {
+		return true
+	}
+	if toleratesTypos {
 		g.matchTypos(results, part, penalty, isLikely)
 	}
-	return isCurated
+	return false
 }

@@ -23,7 +23,7 @@ func (g *Gazetteer) extractCity(words []string) (*Place, []string) {
 	}
 	for split := maxLength; split > 0; split-- {
 		// In "Delhi Road" the city is part of a street's name.
-		if city := g.findCity(words[:split]); city != nil && city.IsCurated && words[split] != "road" {
+		if city := g.findCuratedCity(words[:split]); city != nil && words[split] != "road" {
 			return city, words[split:]
 		}
 	}
@@ -37,9 +37,17 @@ func (g *Gazetteer) extractCity(words []string) (*Place, []string) {
 	return nil, nil
 }
 
+// findCuratedCity returns the curated city that words name, or nil.
+func (g *Gazetteer) findCuratedCity(words []string) *Place {
+	if city := g.findCity(words); city != nil && city.IsCurated {
+		return city
+	}
+	return nil
+}
+
 // findCity returns the most prominent city that words name, or nil.
 func (g *Gazetteer) findCity(words []string) *Place {
-	key := newNameEntry(0, words).key
+	key := newSearchName(words).key
 	var city *Place
 	for _, entry := range slices.Concat(g.curatedNames.findByKey(key), g.townNames.findByKey(key)) {
 		place := &g.places[entry.placeIndex]

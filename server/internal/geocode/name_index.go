@@ -11,13 +11,23 @@ import (
 	"thikana/server/api"
 )
 
+// searchName is a name, indexed or typed, in the forms that a search compares.
+type searchName struct {
+	// spelling is the name's canonical words joined, and key is foldSpelling(spelling).
+	key, spelling string
+}
+
+func newSearchName(words []string) searchName {
+	spelling := strings.Join(words, "")
+	return searchName{key: foldSpelling(spelling), spelling: spelling}
+}
+
 // nameEntry is one name of one place.
 type nameEntry struct {
-	// key is foldSpelling(spelling), and spelling is the name's canonical words joined.
-	key, spelling string
-	placeIndex    int32
-	letterMask    uint32
-	isAlias       bool
+	searchName
+	placeIndex int32
+	letterMask uint32
+	isAlias    bool
 	// isFragment is true for the tail of a name, such as "Airport Road" in "Old Airport Road".
 	isFragment bool
 }
@@ -62,11 +72,14 @@ func (g *Gazetteer) indexNames(index int, record Record) {
 	for _, alias := range record.Aliases {
 		addAlias(normalizeWords(alias))
 	}
+	if !record.IsCurated {
+		return
+	}
 	// "Khar" stands for both Khar East and Khar West.
-	if last := len(words) - 1; record.IsCurated && last > 0 && (words[last] == "east" || words[last] == "west") {
+	if last := len(words) - 1; last > 0 && (words[last] == "east" || words[last] == "west") {
 		addAlias(words[:last])
 	}
-	for start := 1; record.IsCurated && start < len(words); start++ {
+	for start := 1; start < len(words); start++ {
 		if hasDistinctiveWord(words[start:]) {
 			entry := newNameEntry(index, words[start:])
 			entry.isFragment = true
@@ -76,9 +89,8 @@ func (g *Gazetteer) indexNames(index int, record Record) {
 }
 
 func newNameEntry(placeIndex int, words []string) nameEntry {
-	spelling := strings.Join(words, "")
-	key := foldSpelling(spelling)
-	return nameEntry{key: key, spelling: spelling, placeIndex: int32(placeIndex), letterMask: buildLetterMask(key)}
+	name := newSearchName(words)
+	return nameEntry{searchName: name, placeIndex: int32(placeIndex), letterMask: buildLetterMask(name.key)}
 }
 
 func (n nameIndex) sortByKey() {

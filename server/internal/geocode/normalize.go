@@ -110,7 +110,7 @@ func isNumberedDivision(words []string) bool {
 
 // BuildKey returns the search key of name. Spacing, punctuation and common transliterations do not change it.
 func BuildKey(name string) string {
-	return foldSpelling(strings.Join(normalizeWords(name), ""))
+	return newSearchName(normalizeWords(name)).key
 }
 
 // foldedLetters merges the letters that transliterations of one Indian name use interchangeably.

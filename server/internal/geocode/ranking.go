@@ -3,6 +3,7 @@ package geocode
 import (
 	"math"
 	"slices"
+	"sort"
 	"strings"
 )
 
@@ -17,7 +18,7 @@ const (
 	prominenceWeight = 0.6
 	bonusCurated     = 10.0
 	bonusSpelling    = 12.0
-	bonusNamedCity   = 10.0
+	bonusNamedCity   = 25.0
 	// bonusProximity applies in full at the bias point, and by half at halfProximityMeters.
 	bonusProximity      = 35.0
 	halfProximityMeters = 30_000
@@ -54,7 +55,7 @@ type ranking struct {
 }
 
 // addEntry adds the place of entry, and reports false when it is outside the named city.
-func (r *ranking) addEntry(entry *nameEntry, typed nameEntry, score float64) bool {
+func (r *ranking) addEntry(entry *nameEntry, typed searchName, score float64) bool {
 	if r.city != nil && !r.isInNamedCity(&r.places[entry.placeIndex]) {
 		return false
 	}
@@ -88,10 +89,7 @@ func (r *ranking) add(index int, score float64) {
 		}
 		r.best = slices.Delete(r.best, position, position+1)
 	}
-	position := len(r.best)
-	for position > 0 && r.best[position-1].score < score {
-		position--
-	}
+	position := sort.Search(len(r.best), func(position int) bool { return r.best[position].score < score })
 	r.best = slices.Insert(r.best, position, scoredPlace{index: index, score: score})
 	r.best = r.best[:min(len(r.best), maxResultCount)]
 }

@@ -57,13 +57,19 @@ func (g *Gazetteer) matchQuery(results *ranking, words []string, cityCount int) 
 // matchName matches words as a name or the start of one, and reports whether they are a curated place's name.
 func (g *Gazetteer) matchName(results *ranking, words []string) bool {
 	previousCount := results.matchCount
-	typed := newNameEntry(0, words)
+	typed := newSearchName(words)
 	isCurated := g.matchExactly(results, typed, 0, acceptAny)
 	if len(words) > 2 && isNumberedDivision(words[:2]) {
 		// "Sector 12 Dwarka" is indexed as "Dwarka Sector 12".
-		isCurated = g.matchExactly(results, newNameEntry(0, slices.Concat(words[2:], words[:2])), 0, acceptAny) || isCurated
+		reordered := newSearchName(slices.Concat(words[2:], words[:2]))
+		if g.matchExactly(results, reordered, 0, acceptAny) {
+			isCurated = true
+		}
 	}
-	g.matchPrefix(results, typed)
+	// A number that comes with a city is complete: "Sector 1, Noida" is not the start of Sector 137.
+	if results.city == nil || !isNumber(words[len(words)-1]) {
+		g.matchPrefix(results, typed)
+	}
 	if isCurated {
 		return true
 	}
@@ -82,21 +88,22 @@ type entryFilter func(entry *nameEntry) bool
 func acceptAny(*nameEntry) bool { return true }
 
 // matchExactly adds the places that have typed as a name, and reports whether one of them is curated.
-func (g *Gazetteer) matchExactly(results *ranking, typed nameEntry, penalty float64, isAccepted entryFilter) bool {
+func (g *Gazetteer) matchExactly(results *ranking, typed searchName, penalty float64, isAccepted entryFilter) bool {
 	isCurated := false
 	for _, tier := range g.listNameTiers() {
 		entries := tier.names.findByKey(typed.key)
 		for index := range entries {
 			entry := &entries[index]
-			if isAccepted(entry) && results.addEntry(entry, typed, scoreExact-penalty) {
-				isCurated = isCurated || g.places[entry.placeIndex].IsCurated && !entry.isFragment
+			isAdded := isAccepted(entry) && results.addEntry(entry, typed, scoreExact-penalty)
+			if isAdded && g.places[entry.placeIndex].IsCurated && !entry.isFragment {
+				isCurated = true
 			}
 		}
 	}
 	return isCurated
 }
 
-func (g *Gazetteer) matchPrefix(results *ranking, typed nameEntry) {
+func (g *Gazetteer) matchPrefix(results *ranking, typed searchName) {
 	for _, tier := range g.listNameTiers() {
 		if len(typed.key) < tier.minPrefixLength {
 			continue
@@ -115,7 +122,7 @@ func (g *Gazetteer) matchTypos(results *ranking, words []string, penalty float64
 		return
 	}
 	results.typoScanCount++
-	typed := newNameEntry(0, words)
+	typed := newSearchName(words)
 	for _, tier := range g.listNameTiers() {
 		if len(typed.key) < tier.minTypoLength {
 			continue

@@ -126,6 +126,14 @@ func TestSearchNeverTreatsAnotherNumberAsATypo(t *testing.T) {
 	assert.NotContains(t, listIDs(loadGazetteer(t).Search("Sector 56", &gurugramCenter)), "sector-57-gurugram")
 }
 
+func TestSearchNeverCompletesANumberThatComesWithACity(t *testing.T) {
+	assert.NotContains(t, listIDs(loadGazetteer(t).Search("Sector 1, Noida", nil)), "sector-137-noida")
+}
+
+func TestSearchNeverTreatsTheCityOfAnAddressAsATypo(t *testing.T) {
+	assert.Empty(t, listIDs(loadGazetteer(t).Search("Xqzvk Vihar, Gurgaon", &gurugramCenter)))
+}
+
 func TestSearchFindsTheLocalityInAnAddress(t *testing.T) {
 	assertFirstResults(t, nil, map[string]string{
 		"Flat 302, Green View Apartments, Kasavanahalli Main Road, Bangalore 560035": "kasavanahalli-bengaluru",
