@@ -22,6 +22,12 @@ test('a conversation target opens its thread', async () => {
   expect(screen.getByLabelText('Your message')).toBeVisible();
 });
 
+test('a conversation that no longer exists says so', async () => {
+  await tapNotification({ screen: 'conversation', id: 'purged-conversation' });
+
+  expect(screen.getByRole('heading', { name: 'No longer available' })).toBeVisible();
+});
+
 test('a listing target opens the listing', async () => {
   await tapNotification({ screen: 'listing', id: 'listing-1' });
 

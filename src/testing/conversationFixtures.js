@@ -24,7 +24,7 @@ export function buildMessages(count, overrides) {
 }
 
 /** A Conversation in which TEST_USER is the renter. */
-export function buildConversation(overrides) {
+function buildConversation(overrides) {
   const lastMessage = overrides?.lastMessage ?? buildMessage(1);
   return {
     id: CONVERSATION_ID,

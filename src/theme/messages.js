@@ -5,7 +5,7 @@ export const messageSizes = {
   listingOption: 228,
   bubbleMaxWidth: '82%',
   bubbleTailRadius: 4,
-  composerMaxHeight: 132,
+  composerMaxHeight: 104,
   /** Within this distance of the newest message, a thread scrolls to each new one. */
   autoscrollDistance: 80,
 };

@@ -19,6 +19,11 @@ export function getLastSequence(history) {
   return history?.messages.at(-1)?.sequence ?? 0;
 }
 
+/** True when sequences are missing between the history's first and last messages. */
+export function hasGap({ messages }) {
+  return messages.some(({ sequence }, index) => sequence !== messages[0].sequence + index);
+}
+
 /** The recent history after a fetch of the latest `page`. It keeps messages that arrived during the request. */
 export function mergeLatestPage(history, page) {
   const newerMessages = history?.messages.filter(({ sequence }) => sequence > getLastSequence(page)) ?? [];

@@ -1,5 +1,5 @@
-import { setAppState } from '../../testing/fakeAppState';
 import { createFakeThread } from '../../testing/conversationFixtures';
+import { setAppState } from '../../testing/fakeAppState';
 import { getOpenSocket, listSockets } from '../../testing/fakeSocket';
 import { createTestRuntime, TEST_USER } from '../../testing/testRuntime';
 

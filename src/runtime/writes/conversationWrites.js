@@ -20,7 +20,10 @@ export default {
       else await account.queryClient.prefetchQuery(buildHistoryQuery(account, conversation.id));
       refreshInbox(account);
     },
-    onRefusal: refreshInbox,
+    onRefusal(account, { listing }) {
+      account.refreshQueries('listing', listing.id);
+      refreshInbox(account);
+    },
   },
   sendMessage: {
     maxAttempts: MAX_MESSAGE_ATTEMPTS,

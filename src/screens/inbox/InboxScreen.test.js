@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildMessage } from '../../testing/conversationFixtures';
+import { buildMessage, CONVERSATION_PATH } from '../../testing/conversationFixtures';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { getOpenSocket } from '../../testing/fakeSocket';
 import renderApp from '../../testing/renderApp';
-import { renderInbox } from '../../testing/renderThread';
+import { advanceTime, renderInbox } from '../../testing/renderThread';
 
 test('signed out, the inbox offers sign-in', async () => {
   const app = await renderApp();
@@ -30,6 +30,23 @@ test('a live message updates its row and the tab badge', async () => {
 
   expect(await screen.findByRole('button', { name: /1 unread, Message 2/ })).toBeVisible();
   expect(await screen.findByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
+});
+
+test('a gap that could not be fetched is filled after a reconnection, with the thread closed', async () => {
+  const listRoute = `GET ${CONVERSATION_PATH}/messages`;
+  const app = await renderInbox();
+  app.thread.messages.push(buildMessage(2), buildMessage(3));
+  app.server.routes[listRoute] = new ErrorResponse(503);
+  await act(async () => getOpenSocket().emitEvent({ type: 'message', message: buildMessage(3) }));
+  await advanceTime(5000);
+  app.server.routes[listRoute] = app.thread.routes[listRoute];
+
+  await act(async () => getOpenSocket().emitReady());
+  await advanceTime(100);
+
+  await app.setOnline(false);
+  await app.press(/^Test Owner/);
+  expect(await screen.findByText('Message 2')).toBeVisible();
 });
 
 test("a purged owner's thread opens with no listing", async () => {

@@ -198,6 +198,15 @@ describe('a first message', () => {
     expect(await screen.findByRole('alert', { name: refusal.body.message })).toBeVisible();
   });
 
+  test('that is refused closes the thread of a removed listing', async () => {
+    const app = await renderListingThread({ routes: { [START_ROUTE]: new ErrorResponse(409) } });
+    app.server.routes['GET /listings/listing-1'] = new ErrorResponse(404);
+
+    await app.sendMessage('First');
+
+    expect(await screen.findByText('This home is no longer available.')).toBeVisible();
+  });
+
   test('is the moment that asks for the notification permission, once', async () => {
     const app = await renderListingThread();
     expect(app.notifications.requestPermission).not.toHaveBeenCalled();
