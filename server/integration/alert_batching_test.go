@@ -75,8 +75,8 @@ func TestBatchCountsAResumedListingOnce(t *testing.T) {
 	scenario.publishPendingMatch()
 	resumed := scenario.publishPendingMatch()
 	for range 2 {
-		scenario.changeStatus(resumed, "pause")
-		scenario.changeStatus(resumed, "resume")
+		scenario.owner.applyAction(resumed, "pause")
+		scenario.owner.applyAction(resumed, "resume")
 	}
 
 	assert.Equal(t, "2 new homes", scenario.endAlertWindow()[0].Title)
@@ -85,7 +85,7 @@ func TestBatchCountsAResumedListingOnce(t *testing.T) {
 func TestBatchLeavesOutListingsThatAreNoLongerActive(t *testing.T) {
 	scenario := startAlertWindow(t)
 	remaining := scenario.publishPendingMatch()
-	scenario.changeStatus(scenario.publishPendingMatch(), "pause")
+	scenario.owner.applyAction(scenario.publishPendingMatch(), "pause")
 	scenario.owner.delete(buildListingPath(scenario.publishPendingMatch())).requireStatus(http.StatusNoContent)
 
 	alerts := scenario.endAlertWindow()
@@ -105,7 +105,7 @@ func TestBatchLeavesOutAListingEditedBeyondTheBudget(t *testing.T) {
 
 func TestEmptyBatchStartsNoWindow(t *testing.T) {
 	scenario := startAlertWindow(t)
-	scenario.changeStatus(scenario.publishPendingMatch(), "pause")
+	scenario.owner.applyAction(scenario.publishPendingMatch(), "pause")
 	require.Empty(t, scenario.endAlertWindow())
 
 	scenario.owner.publishListing(nil)

@@ -29,11 +29,6 @@ func (s alertScenario) collectAlerts() []api.Notification {
 	return s.deliverAlerts(s.renter)
 }
 
-func (s alertScenario) changeStatus(listing api.Listing, action string) {
-	s.t.Helper()
-	s.owner.post(buildListingPath(listing)+"/"+action, nil).requireStatus(http.StatusOK)
-}
-
 func (s alertScenario) setAlertsOn(alertsOn bool) {
 	s.t.Helper()
 	s.renter.patch(buildSearchPath(s.saved), object{"alertsOn": alertsOn}).requireStatus(http.StatusOK)
@@ -141,10 +136,10 @@ func TestIneligibleUserIsNotAlerted(t *testing.T) {
 func TestResumeCausesAnAlert(t *testing.T) {
 	scenario := startAlertScenario(t)
 	listing := scenario.owner.publishListing(nil)
-	scenario.changeStatus(listing, "pause")
+	scenario.owner.applyAction(listing, "pause")
 	require.Empty(t, scenario.collectAlerts())
 
-	scenario.changeStatus(listing, "resume")
+	scenario.owner.applyAction(listing, "resume")
 
 	assert.Len(t, scenario.collectAlerts(), 1)
 }
@@ -156,7 +151,7 @@ func TestRenewCausesAnAlert(t *testing.T) {
 	scenario.runJob("expire-listings")
 	require.Empty(t, scenario.collectAlerts())
 
-	scenario.changeStatus(listing, "renew")
+	scenario.owner.applyAction(listing, "renew")
 
 	assert.Len(t, scenario.collectAlerts(), 1)
 }

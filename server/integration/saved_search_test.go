@@ -70,6 +70,7 @@ func TestSavedSearchNamesTheInvalidField(t *testing.T) {
 		expectedField string
 	}{
 		{object{"name": "   "}, "name"},
+		{object{"name": "\u200b"}, "name"},
 		{object{"name": strings.Repeat("a", 41)}, "name"},
 		{object{"bbox": []int{13, 77, 12, 78}}, "bbox"},
 		{object{"filters": object{"minRent": 2, "maxRent": 1}}, "filters.minRent"},

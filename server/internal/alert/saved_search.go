@@ -16,6 +16,7 @@ import (
 	"thikana/server/internal/apperror"
 	"thikana/server/internal/database"
 	"thikana/server/internal/search"
+	"thikana/server/internal/usertext"
 )
 
 const (
@@ -43,8 +44,8 @@ func (s *Service) ListSavedSearches(ctx context.Context, userID uuid.UUID) ([]ap
 
 // SaveSearch creates the search, or replaces the user's search with that id.
 func (s *Service) SaveSearch(ctx context.Context, userID, id uuid.UUID, input api.SavedSearchInput) (api.SavedSearch, error) {
-	name := strings.Join(strings.Fields(input.Name), " ")
-	if name == "" {
+	name := usertext.NormalizeLine(input.Name)
+	if usertext.IsBlank(name) {
 		return api.SavedSearch{}, errBlankName
 	}
 	criteria, err := search.BuildCriteria(flushToZero(input.Bbox), input.Filters)
