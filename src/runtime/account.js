@@ -36,7 +36,13 @@ export async function openAccount(environment, { userId, token, setUser, onUnaut
 
 /** Starts the account's background work, and returns the function that stops it and drops its cached queries. */
 export function startAccount(account) {
-  const stopFunctions = [account.writeQueue.start()];
+  // The stored cache lags behind, so it can still hold a session that ended just before the app closed.
+  account.queryClient.removeQueries({
+    queryKey: ['account'],
+    predicate: ({ queryKey }) => queryKey[1] !== account.userId,
+  });
+
+  const stopFunctions = [account.writeQueue.start(), account.composerStore.close, account.notificationStore.close];
   if (account.userId) stopFunctions.push(account.drafts.start(), startLiveUpdates(account));
   return () => {
     account.isStopped = true;

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { AppState } from 'react-native';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+
+import { subscribeToAppState } from '../utils/appState';
 
 // Android's AsyncStorage holds about 2 MB in an entry, and an Indic character takes 3 bytes.
 const MAX_STORED_CHARACTERS = 600000;
@@ -53,18 +54,17 @@ export async function openQueryClient(network) {
     setOnline(network.isOnline());
     return network.store.subscribe(({ isOnline }) => setOnline(isOnline));
   });
-  focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (appState) => setFocused(appState === 'active'));
-    return () => subscription.remove();
-  });
+  focusManager.setEventListener((setFocused) => subscribeToAppState((appState) => setFocused(appState === 'active')));
 
-  const [, restored] = persistQueryClient({
+  const persistOptions = {
     queryClient,
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries', serialize: serializeCache }),
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.meta?.isStored && query.state.data !== undefined },
-  });
-  await restored;
+  };
+  // An unreadable cache is discarded, and the app starts without it.
+  await persistQueryClientRestore(persistOptions).catch((error) => console.warn('Restoring queries failed', error));
+  persistQueryClientSubscribe(persistOptions);
   return queryClient;
 }

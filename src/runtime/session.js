@@ -6,6 +6,13 @@ export async function openSession(environment, stores) {
   const { keychain } = environment.adapters;
   const getAccount = () => stores.session.getState().account;
   let stopAccount;
+  let lastTransition;
+
+  /** Transitions run one at a time, since several 401s, or a deletion and its revocation, arrive together. */
+  function runExclusively(transition) {
+    lastTransition = Promise.allSettled([lastTransition]).then(transition);
+    return lastTransition;
+  }
 
   async function switchAccount(user, token, stateChanges) {
     const account = await openAccount(environment, {
@@ -14,9 +21,10 @@ export async function openSession(environment, stores) {
       setUser(updatedUser) {
         if (getAccount() === account) stores.session.setState({ user: updatedUser });
       },
-      onUnauthenticated() {
-        if (user && getAccount() === account) endSession({ isExpired: true });
-      },
+      onUnauthenticated: () =>
+        runExclusively(async () => {
+          if (user && getAccount() === account) await endSession({ isExpired: true });
+        }),
     });
     stopAccount?.();
     stopAccount = startAccount(account);
@@ -24,8 +32,9 @@ export async function openSession(environment, stores) {
   }
 
   async function endSession(stateChanges) {
-    await keychain.clearToken();
-    await switchAccount(null, null, { mode: 'renter', ...stateChanges });
+    // A token that stays behind is never read without a stored user.
+    await keychain.clearToken().catch((error) => console.warn('clearToken failed', error));
+    await switchAccount(null, null, { mode: 'renter', isExpired: false, ...stateChanges });
   }
 
   async function signIn({ user, token }) {
@@ -45,7 +54,7 @@ export async function openSession(environment, stores) {
   async function deleteAccount() {
     const { services, drafts, userId } = getAccount();
     await services.accounts.requestDeletion();
-    await endSession({ lastUserId: null, isExpired: false });
+    await endSession({ lastUserId: null });
     stores.history.getState().clearHistory();
     stores.map.getState().clearMap();
     await Promise.all([drafts.deleteFiles(), deleteAccountData(userId)]);
@@ -54,7 +63,12 @@ export async function openSession(environment, stores) {
   // The iOS keychain outlives a reinstall, so a token counts only beside a stored user.
   const storedUser = stores.session.getState().user;
   const storedToken = storedUser && (await keychain.readToken());
-  await (storedToken ? switchAccount(storedUser, storedToken) : endSession());
+  await runExclusively(() => (storedToken ? switchAccount(storedUser, storedToken) : endSession()));
 
-  return { getAccount, signIn, signOut, deleteAccount };
+  return {
+    getAccount,
+    signIn: (signInResult) => runExclusively(() => signIn(signInResult)),
+    signOut: () => runExclusively(signOut),
+    deleteAccount: () => runExclusively(deleteAccount),
+  };
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { ErrorResponse } from '../testing/fakeServer';
+import { getOpenSocket } from '../testing/fakeSocket';
 import { createTestRuntime, TEST_USER } from '../testing/testRuntime';
 import { STORED_QUERY } from './queryCache';
 
@@ -83,4 +85,74 @@ test('account deletion leaves nothing of the user on the device', async () => {
   await runtime.session.deleteAccount();
 
   expect(await readAllStorage()).not.toMatch(/user-1|Test User|user@example|Test Park/);
+});
+
+test('a late write cannot restore the data of a deleted account', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER, routes: { 'POST /me/delete-request': '' } });
+  const deletedAccount = runtime.session.getAccount();
+  await runtime.session.deleteAccount();
+
+  await deletedAccount.writeQueue.enqueue('updateUser', { displayName: 'Late name' });
+  deletedAccount.composerStore.getState().setText('thread', 'Late text');
+  deletedAccount.notificationStore.getState().markHandled('late-notification');
+
+  expect(await readAllStorage()).not.toContain(TEST_USER.id);
+});
+
+test('a revocation that arrives before the response to a deletion does not ask for sign-in', async () => {
+  const { runtime, server } = await createTestRuntime({ user: TEST_USER });
+  server.routes['POST /me/delete-request'] = async () => {
+    getOpenSocket().emitClose(4401);
+    await jest.advanceTimersByTimeAsync(100);
+    return '';
+  };
+  const listener = jest.fn();
+  runtime.stores.session.subscribe(({ isExpired }) => listener(isExpired));
+
+  await runtime.session.deleteAccount();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener).not.toHaveBeenCalledWith(true);
+});
+
+test('simultaneous 401s end the session once', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER, routes: { 'GET /me': new ErrorResponse(401) } });
+  const clearToken = jest.spyOn(runtime.adapters.keychain, 'clearToken');
+  const { getUser } = runtime.session.getAccount().services.accounts;
+
+  await Promise.allSettled([getUser(), getUser()]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(clearToken).toHaveBeenCalledTimes(1);
+});
+
+test('sign-out works when the keychain fails', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { runtime } = await createTestRuntime({ user: TEST_USER, routes: { 'POST /auth/sign-out': '' } });
+  jest.spyOn(runtime.adapters.keychain, 'clearToken').mockRejectedValue(new Error('keystore failure'));
+
+  await runtime.session.signOut();
+
+  expect(runtime.session.getAccount().userId).toBeNull();
+});
+
+test('a start without the token drops the cached data of the previous session', async () => {
+  const { runtime } = await createTestRuntime({ user: TEST_USER });
+  await storePrivateQuery(runtime, () => 'private text');
+  expect(await readAllStorage()).toContain('private text');
+
+  await createTestRuntime();
+
+  expect(await readAllStorage()).not.toContain('private text');
+});
+
+test('the app starts when its stored queries are unreadable', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await AsyncStorage.setItem('queries', '{"truncated');
+  const { runtime } = await createTestRuntime();
+
+  await storePrivateQuery(runtime, () => 'new text');
+
+  expect(await readAllStorage()).toContain('new text');
 });

@@ -1,12 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 
+import ApiError from '../services/ApiError';
 import { buildAccountKey, openPersistedStore } from '../stores/persistence';
 import { showErrorToast } from '../utils/feedback';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30000;
-// A write that the server keeps answering with a 500 must not hold up the queue for ever.
-const MAX_INTERNAL_ERROR_ATTEMPTS = 8;
+// A write that keeps meeting a defect, in the server or in its `send`, must not hold up the queue for ever.
+const MAX_INTERNAL_ERROR_COUNT = 8;
+
+const isInternalError = (error) => !(error instanceof ApiError) || error.status === 500;
 
 /**
  * @typedef {object} WriteType
@@ -21,7 +24,9 @@ const MAX_INTERNAL_ERROR_ATTEMPTS = 8;
  * @param {Record<string, WriteType>} writeTypes
  */
 export async function openWriteQueue(account, writeTypes) {
-  const store = await openPersistedStore(buildAccountKey(account.userId, 'writes'), () => ({ writes: [] }));
+  const store = await openPersistedStore(buildAccountKey(account.userId, 'writes'), () => ({ writes: [] }), {
+    failureMessage: "Couldn't save your change on this phone",
+  });
   let isRunning = false;
   let isSending = false;
   let retryTimer;
@@ -46,19 +51,20 @@ export async function openWriteQueue(account, writeTypes) {
     const { send, maxAttempts } = writeTypes[write.type];
     try {
       await send(account, write.payload);
-      if (isRunning) await removeWrite(write.id);
+      await removeWrite(write.id);
       return true;
     } catch (error) {
       // After a 401 the write waits for the account's next sign-in.
       if (!isRunning || error.status === 401) return false;
 
       const attemptCount = write.attemptCount + 1;
-      const attemptLimit = maxAttempts ?? (error.status === 500 ? MAX_INTERNAL_ERROR_ATTEMPTS : Infinity);
-      if (error.isRefusal || attemptCount >= attemptLimit) {
+      const internalErrorCount = write.internalErrorCount + (isInternalError(error) ? 1 : 0);
+      const isExhausted = maxAttempts ? attemptCount >= maxAttempts : internalErrorCount >= MAX_INTERNAL_ERROR_COUNT;
+      if (error.isRefusal || isExhausted) {
         await abandonWrite(write, error);
         return true;
       }
-      await updateWrite(write.id, { attemptCount });
+      await updateWrite(write.id, { attemptCount, internalErrorCount });
       retryTimer = setTimeout(sendWrites, Math.min(FIRST_RETRY_DELAY_MS * 2 ** write.attemptCount, MAX_RETRY_DELAY_MS));
       return false;
     }
@@ -80,7 +86,14 @@ export async function openWriteQueue(account, writeTypes) {
     store,
     /** Resolves once the write is stored on the device. */
     async enqueue(type, payload) {
-      const write = { id: randomUUID(), type, payload, createdAt: new Date().toISOString(), attemptCount: 0 };
+      const write = {
+        id: randomUUID(),
+        type,
+        payload,
+        createdAt: new Date().toISOString(),
+        attemptCount: 0,
+        internalErrorCount: 0,
+      };
       await store.setState(({ writes }) => ({ writes: [...writes, write] }));
       sendWrites();
     },
@@ -96,6 +109,8 @@ export async function openWriteQueue(account, writeTypes) {
       sendWrites();
       return () => {
         isRunning = false;
+        // A late response must not overwrite the next session's queue, or restore a deleted account's.
+        store.close();
         clearTimeout(retryTimer);
         unsubscribe();
       };

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
 
 import { ErrorResponse, NETWORK_FAILURE } from '../testing/fakeServer';
@@ -104,4 +105,48 @@ test("another account does not send the previous account's writes", async () => 
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(queue.listSentIds()).toEqual([]);
+});
+
+test('one 500 after a long outage does not drop the write', async () => {
+  const outage = Array(10).fill(new ErrorResponse(503));
+  const queue = await openQueue({ answer: answerInTurn(...outage, new ErrorResponse(500)) });
+  await queue.enqueueReport('kept');
+
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+
+  expect(queue.listSentIds()).toHaveLength(outage.length + 2);
+});
+
+test('a write whose send throws stops holding up the queue', async () => {
+  const queue = await openQueue();
+  await queue.runtime.session.getAccount().writeQueue.enqueue('deleteSearch', null);
+  await queue.enqueueReport('next');
+
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+  expect(queue.listSentIds()).toEqual(['next']);
+});
+
+test('a write that the device cannot store is still sent', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const queue = await openQueue();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await queue.enqueueReport('unstored');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(queue.listSentIds()).toEqual(['unstored']);
+});
+
+test("an ended session cannot overwrite the queue of the same user's next session", async () => {
+  const queue = await openQueue({ isOnline: false });
+  const { session, adapters } = queue.runtime;
+  await session.signIn({ user: TEST_USER, token: 'new-token' });
+  await session.getAccount().writeQueue.enqueue('reportListing', { id: 'current' });
+
+  await queue.enqueueReport('late');
+
+  const restarted = await openQueue({ user: undefined, adapters: { keychain: adapters.keychain } });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(restarted.listSentIds()).toEqual(['current']);
 });

@@ -1,4 +1,3 @@
-import { showErrorToast } from '../utils/feedback';
 import { buildAccountKey, openPersistedStore } from './persistence';
 
 /**
@@ -51,25 +50,23 @@ export function findQueuedForm(draft) {
 
 /** Each write resolves once it is on the device. */
 export async function openListingDraftsStore(userId) {
-  const store = await openPersistedStore(buildAccountKey(userId, 'drafts'), () => ({
-    /** @type {Record<string, Draft>} */
-    drafts: {},
-    /** The server's id of each uploaded photo, by file name. */
-    uploadedIds: {},
-    /** The draft that opened the photo picker, since Android can end the app while the picker is in front. */
-    pickerDraftId: null,
-  }));
+  const store = await openPersistedStore(
+    buildAccountKey(userId, 'drafts'),
+    () => ({
+      /** @type {Record<string, Draft>} */
+      drafts: {},
+      /** The server's id of each uploaded photo, by file name. */
+      uploadedIds: {},
+      /** The draft that opened the photo picker, since Android can end the app while the picker is in front. */
+      pickerDraftId: null,
+    }),
+    { failureMessage: "Couldn't save your draft on this phone" },
+  );
   let isClosed = false;
 
   async function write(changes) {
     // A late response must not overwrite the next session's drafts, or restore a deleted account's.
-    if (isClosed) return;
-    try {
-      await store.setState(changes);
-    } catch (error) {
-      console.warn('Storing the drafts failed', error);
-      showErrorToast("Couldn't save your draft on this phone. Check that it has free space");
-    }
+    if (!isClosed) await store.setState(changes);
   }
 
   const getDraft = (id) => (isClosed ? undefined : store.getState().drafts[id]);
