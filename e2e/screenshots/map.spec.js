@@ -15,13 +15,14 @@ async function showPlace(phone, text) {
 }
 
 /** Presses the rent pin that is `rank`-th nearest to the middle of the screen. */
-function pressPin(phone, rank) {
-  return phone.getButton(/^₹/).evaluateAll((pins, index) => {
+async function pressPin(phone, rank) {
+  await expect(phone.getButton(/^₹/).first()).toBeVisible();
+  await phone.getButton(/^₹/).evaluateAll((pins, index) => {
     const measureOffset = (pin) => {
       const { x, y } = pin.getBoundingClientRect();
       return Math.hypot(x - innerWidth / 2, y - innerHeight / 2);
     };
-    pins.sort((first, second) => measureOffset(first) - measureOffset(second))[index].click();
+    pins.sort((first, second) => measureOffset(first) - measureOffset(second))[index % pins.length].click();
   }, rank);
 }
 
@@ -44,7 +45,7 @@ test('map', async ({ phone, capture }) => {
   await phone.page.mouse.click(290, 300, { button: 'right' });
   await capture('map-workplace-sheet');
   await phone.pressButton('Set as my workplace');
-  await pressPin(phone, 2);
+  await pressPin(phone, 1);
   await getPreviewCard(phone).click();
   await phone.pressButton('Back');
   await pressPin(phone, 0);

@@ -3,7 +3,7 @@ import clusterListings from './clusterListings';
 
 /** A `viewport` is `{ bbox, width, height }`, with its size in points. */
 
-const ZOOM_STEP = 0.5;
+const ZOOM_STEP = 0.125;
 // A pan changes the measured zoom by a rounding error, which must not cross a step.
 const ZOOM_TOLERANCE = 0.02;
 // The part of the map that an opened cluster fills.

@@ -5,7 +5,8 @@ import { mapSizes } from '../../theme/map';
 import { MAX_ZOOM, projectPoint } from '../../utils/bbox';
 import { formatShortRupees } from '../../utils/money';
 
-const CLUSTER_OPTIONS = { radius: mapSizes.pinHeight, extent: 256, maxZoom: MAX_ZOOM };
+// Supercluster rounds the zoom down, which can double its radius. It must join only markers that would overlap.
+const CLUSTER_OPTIONS = { radius: mapSizes.pinHeight / 2, extent: 256, maxZoom: MAX_ZOOM };
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 // Halos may overlap, and circles may not.
 const CLUSTER_SIZE = { width: mapSizes.cluster + spacing.xs, height: mapSizes.cluster + spacing.xs };
