@@ -52,24 +52,24 @@ func runServer(ctx context.Context) (err error) {
 	}
 	environment["DATABASE_URL"] = databaseURL
 
-	box, err := sandbox.Open(ctx, sandbox.Options{Environment: environment, EnableRateLimits: *enableRateLimits, OnCode: printCode})
+	server, err := sandbox.Open(ctx, sandbox.Options{Environment: environment, EnableRateLimits: *enableRateLimits, OnCode: printCode})
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, box.Close()) }()
+	defer func() { err = errors.Join(err, server.Close()) }()
 
-	listener, err := net.Listen("tcp", box.Config.HTTP.Address)
+	listener, err := net.Listen("tcp", server.Config.HTTP.Address)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDRESS: %w", err)
 	}
 	if *shouldSeed {
-		if err := seed.Run(ctx, box); err != nil {
+		if err := seed.Run(ctx, server); err != nil {
 			return fmt.Errorf("seed database: %w", err)
 		}
 		fmt.Printf("Test logins: %s (each sign-in code is printed here)\n", strings.Join(seed.TestLogins, ", "))
 	}
 	fmt.Printf("API listening on http://%s\n", listener.Addr())
-	return box.Serve(ctx, listener, buildRouter(box))
+	return server.Serve(ctx, listener, buildRouter(server))
 }
 
 func printCode(recipient, code string) {

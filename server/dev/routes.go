@@ -15,10 +15,10 @@ import (
 )
 
 // buildRouter adds the /dev routes, and CORS for the browser preview, to the application's handler.
-func buildRouter(box *sandbox.Sandbox) http.Handler {
-	routes := devRoutes{box}
+func buildRouter(server *sandbox.Sandbox) http.Handler {
+	routes := devRoutes{server}
 	mux := http.NewServeMux()
-	mux.Handle("/", box.Handler)
+	mux.Handle("/", server.Handler)
 	mux.Handle("GET /dev/mailbox", devHandler(routes.readMailbox))
 	mux.Handle("GET /dev/pushes", devHandler(routes.listPushes))
 	mux.Handle("POST /dev/clock", devHandler(routes.advanceClock))
@@ -62,16 +62,16 @@ func (handle devHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 }
 
 type devRoutes struct {
-	box *sandbox.Sandbox
+	server *sandbox.Sandbox
 }
 
 func (d devRoutes) readMailbox(r *http.Request) (any, error) {
 	email := r.FormValue("email")
-	code, isFound := d.box.Mailbox.FindLatestCode(email)
+	code, isFound := d.server.Mailbox.FindLatestCode(email)
 	if !isFound {
 		return nil, errors.New("no code has been sent to the address in the email parameter")
 	}
-	return map[string]any{"code": code, "messages": d.box.Mailbox.ListMessages(email)}, nil
+	return map[string]any{"code": code, "messages": d.server.Mailbox.ListMessages(email)}, nil
 }
 
 func (d devRoutes) listPushes(r *http.Request) (any, error) {
@@ -79,7 +79,7 @@ func (d devRoutes) listPushes(r *http.Request) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	return map[string]any{"pushes": d.box.Pushes.ListSent(userID)}, nil
+	return map[string]any{"pushes": d.server.Pushes.ListSent(userID)}, nil
 }
 
 func (d devRoutes) advanceClock(r *http.Request) (any, error) {
@@ -87,12 +87,12 @@ func (d devRoutes) advanceClock(r *http.Request) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	d.box.Clock.Advance(duration)
-	return map[string]any{"now": d.box.Clock.Now()}, nil
+	d.server.Clock.Advance(duration)
+	return map[string]any{"now": d.server.Clock.Now()}, nil
 }
 
 func (d devRoutes) runJob(r *http.Request) (any, error) {
-	return struct{}{}, d.box.Scheduler.RunJob(r.Context(), r.PathValue("name"))
+	return struct{}{}, d.server.Scheduler.RunJob(r.Context(), r.PathValue("name"))
 }
 
 func (d devRoutes) setListingExpiry(r *http.Request) (any, error) {
@@ -100,6 +100,6 @@ func (d devRoutes) setListingExpiry(r *http.Request) (any, error) {
 	if err != nil {
 		return nil, err
 	}
-	_, err = d.box.Services.Pool.Exec(r.Context(), `UPDATE listings SET expires_at = $2 WHERE id = $1`, r.PathValue("id"), expiresAt)
+	_, err = d.server.Services.Pool.Exec(r.Context(), `UPDATE listings SET expires_at = $2 WHERE id = $1`, r.PathValue("id"), expiresAt)
 	return struct{}{}, err
 }

@@ -112,3 +112,14 @@ func TestOwnedListingsArePaginatedWithoutRepeats(t *testing.T) {
 	require.Len(t, lastPage.Listings, 2)
 	require.Nil(t, lastPage.NextCursor)
 }
+
+func TestRequestAuthenticatedBeforeSuspensionCannotPublish(t *testing.T) {
+	server := startServer(t)
+	owner := server.signIn("Owner")
+	draft := owner.saveDraft(owner.buildListingInput(nil))
+	// The session stays, so the request passes authentication as one in flight would.
+	_, err := server.Services.Pool.Exec(t.Context(), `UPDATE users SET suspended_at = $1`, server.Clock.Now())
+	require.NoError(t, err)
+
+	owner.post(buildListingPath(draft)+"/publish", nil).requireError(http.StatusUnauthorized)
+}

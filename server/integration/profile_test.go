@@ -67,3 +67,11 @@ func TestTimesAreInUTC(t *testing.T) {
 
 	assert.Equal(t, time.UTC, actual.Location())
 }
+
+func TestNameWithNoVisibleCharacterIsRefused(t *testing.T) {
+	user := startServer(t).signIn("Asha")
+
+	for _, name := range []string{"\u3164\u3164", "\a\a"} {
+		assert.Contains(t, user.patch("/me", object{"displayName": name}).requireError(http.StatusBadRequest).FieldErrors, "displayName")
+	}
+}

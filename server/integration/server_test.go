@@ -48,21 +48,21 @@ func startServerWith(t *testing.T, options sandbox.Options) *testServer {
 	}
 	options.Environment = environment
 
-	box, err := sandbox.Open(t.Context(), options)
+	server, err := sandbox.Open(t.Context(), options)
 	require.NoError(t, err)
-	httpServer := httptest.NewServer(box.Handler)
+	httpServer := httptest.NewServer(server.Handler)
 
 	hubContext, stopHub := context.WithCancel(context.Background())
 	hubResult := make(chan error)
-	go func() { hubResult <- box.Services.Sockets.Run(hubContext) }()
+	go func() { hubResult <- server.Services.Sockets.Run(hubContext) }()
 
 	t.Cleanup(func() {
 		stopHub()
 		require.NoError(t, <-hubResult)
 		httpServer.Close()
-		require.NoError(t, box.Close())
+		require.NoError(t, server.Close())
 	})
-	return &testServer{Sandbox: box, t: t, url: httpServer.URL}
+	return &testServer{Sandbox: server, t: t, url: httpServer.URL}
 }
 
 func (s *testServer) runJob(name string) {

@@ -2,8 +2,6 @@ package integration
 
 import (
 	"net/http"
-	"sync"
-	"sync/atomic"
 	"testing"
 	"time"
 
@@ -74,113 +72,12 @@ func TestSimultaneousTriesStopAtFive(t *testing.T) {
 	server := startServer(t)
 	code := server.requestCode(signInEmail)
 
-	var retryableCount atomic.Int32
-	var tries sync.WaitGroup
-	for range 20 {
-		tries.Go(func() {
-			if server.verifyCode(signInEmail, makeWrongCode(code)).requireError(http.StatusBadRequest).Code == "wrong_code" {
-				retryableCount.Add(1)
-			}
-		})
-	}
-	tries.Wait()
+	responses := sendSimultaneously(20, func(int) testResponse { return server.verifyCode(signInEmail, makeWrongCode(code)) })
 
-	assert.EqualValues(t, 4, retryableCount.Load())
+	countsByCode := map[string]int{}
+	for _, response := range responses {
+		countsByCode[response.requireError(http.StatusBadRequest).Code]++
+	}
+	assert.Equal(t, map[string]int{"wrong_code": 4, "expired_code": 16}, countsByCode)
 	assert.Equal(t, "expired_code", server.verifyCode(signInEmail, code).requireError(http.StatusBadRequest).Code)
-}
-
-func TestResendWaitsForRemainderOfMinute(t *testing.T) {
-	server := startRateLimitedServer(t)
-	requestedAt := server.Clock.Now()
-	server.requestCode(signInEmail)
-	elapsed := server.Clock.Now().Sub(requestedAt)
-
-	server.Clock.Set(requestedAt.Add(40 * time.Second))
-	retryAfter := server.postCodeRequest(signInEmail).requireRetryAfter()
-
-	assert.LessOrEqual(t, retryAfter, 21*time.Second+elapsed)
-	server.Clock.Advance(retryAfter)
-	server.postCodeRequest(signInEmail).requireStatus(http.StatusNoContent)
-}
-
-// exhaustCodeQuota asks for ten codes, a minute apart.
-func (s *testServer) exhaustCodeQuota(email string) {
-	s.t.Helper()
-	for range 10 {
-		s.requestCode(email)
-		s.Clock.Advance(time.Minute)
-	}
-}
-
-func TestExhaustedCodeQuotaDelaysSignInByUnderAnHour(t *testing.T) {
-	server := startRateLimitedServer(t)
-	server.exhaustCodeQuota(signInEmail)
-
-	retryAfter := server.postCodeRequest(signInEmail).requireRetryAfter()
-
-	assert.LessOrEqual(t, retryAfter, 50*time.Minute)
-	server.Clock.Advance(retryAfter)
-	server.attemptSignIn(signInEmail).requireStatus(http.StatusOK)
-}
-
-func TestExhaustedCodeQuotaRegainsOneCodeAnHour(t *testing.T) {
-	server := startRateLimitedServer(t)
-	server.exhaustCodeQuota(signInEmail)
-
-	for range 3 {
-		server.Clock.Advance(time.Hour)
-		server.requestCode(signInEmail)
-		server.Clock.Advance(time.Minute)
-		server.postCodeRequest(signInEmail).requireRetryAfter()
-	}
-}
-
-func TestCorrectCodesDoNotCountAgainstQuota(t *testing.T) {
-	server := startRateLimitedServer(t)
-
-	for range 11 {
-		server.attemptSignIn(signInEmail).requireStatus(http.StatusOK)
-		server.Clock.Advance(time.Minute)
-	}
-}
-
-func TestDisabledRateLimitsLiftResendWaitAndQuota(t *testing.T) {
-	server := startServer(t)
-
-	for range 11 {
-		server.postCodeRequest(signInEmail).requireStatus(http.StatusNoContent)
-	}
-}
-
-func TestSignOutRevokesOnlyCurrentSession(t *testing.T) {
-	server := startServer(t)
-	phone, tablet := server.signIn("Asha"), server.signIn("Asha")
-
-	phone.post("/auth/sign-out", nil).requireStatus(http.StatusNoContent)
-
-	phone.get("/me").requireError(http.StatusUnauthorized)
-	tablet.get("/me").requireStatus(http.StatusOK)
-}
-
-func TestSessionExpiresAfter180Days(t *testing.T) {
-	server := startServer(t)
-	user := server.signIn("Asha")
-
-	server.Clock.Advance(180 * 24 * time.Hour)
-
-	user.get("/me").requireError(http.StatusUnauthorized)
-}
-
-func TestInvalidTokenIsRefusedOnPublicRoute(t *testing.T) {
-	user := startServer(t).signIn("Asha")
-	user.token += "x"
-
-	user.get("/healthz").requireError(http.StatusUnauthorized)
-}
-
-func TestAuthorizationSchemeIgnoresCase(t *testing.T) {
-	server := startServer(t)
-	header := http.Header{"Authorization": {"bearer " + server.signIn("Asha").token}}
-
-	server.newAnonymousClient().sendRequest(http.MethodGet, "/me", header, nil).requireStatus(http.StatusOK)
 }

@@ -29,7 +29,7 @@ type sceneDrawer func(scene illustration.Scene, layoutSeed uint64) image.Image
 
 type seeder struct {
 	*generator
-	box          *sandbox.Sandbox
+	server       *sandbox.Sandbox
 	services     httpapi.Services
 	pool         *pgxpool.Pool
 	now          time.Time
@@ -38,17 +38,17 @@ type seeder struct {
 }
 
 // Run seeds the market, unless an earlier run has. It starts again after an interrupted run.
-func Run(ctx context.Context, box *sandbox.Sandbox) error {
-	return newSeeder(box, illustration.Draw).seedDatabase(ctx)
+func Run(ctx context.Context, server *sandbox.Sandbox) error {
+	return newSeeder(server, illustration.Draw).seedDatabase(ctx)
 }
 
-func newSeeder(box *sandbox.Sandbox, drawScene sceneDrawer) *seeder {
-	serverClock := clock.Clock(box.Clock.Now)
+func newSeeder(server *sandbox.Sandbox, drawScene sceneDrawer) *seeder {
+	serverClock := clock.Clock(server.Clock.Now)
 	return &seeder{
 		generator: newGenerator(serverClock.Today()),
-		box:       box,
-		services:  box.Services,
-		pool:      box.Services.Pool,
+		server:    server,
+		services:  server.Services,
+		pool:      server.Services.Pool,
 		now:       serverClock.Now(),
 		drawScene: drawScene,
 	}
@@ -102,7 +102,7 @@ func (s *seeder) newListingService(instant time.Time) *listing.Service {
 
 // runAt calls action with the server's clock moved back by age.
 func (s *seeder) runAt(age time.Duration, action func() error) error {
-	s.box.Clock.Advance(-age)
-	defer s.box.Clock.Advance(age)
+	s.server.Clock.Advance(-age)
+	defer s.server.Clock.Advance(age)
 	return action()
 }

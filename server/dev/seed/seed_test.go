@@ -22,19 +22,19 @@ func openSandbox(t *testing.T) *sandbox.Sandbox {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, dropDatabase()) })
 	environment := map[string]string{"DATABASE_URL": databaseURL, "DATA_DIRECTORY": t.TempDir()}
-	box, err := sandbox.Open(t.Context(), sandbox.Options{Environment: environment})
+	server, err := sandbox.Open(t.Context(), sandbox.Options{Environment: environment})
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, box.Close()) })
-	return box
+	t.Cleanup(func() { require.NoError(t, server.Close()) })
+	return server
 }
 
 // The subtests share one seeded database, and the last one moves its clock.
 func TestSeed(t *testing.T) {
-	box := openSandbox(t)
-	require.NoError(t, newSeeder(box, drawBlankScene).seedDatabase(t.Context()))
+	server := openSandbox(t)
+	require.NoError(t, newSeeder(server, drawBlankScene).seedDatabase(t.Context()))
 	countRows := func(t *testing.T, source string, arguments ...any) (rowCount int) {
 		t.Helper()
-		require.NoError(t, box.Services.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+source, arguments...).Scan(&rowCount))
+		require.NoError(t, server.Services.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+source, arguments...).Scan(&rowCount))
 		return rowCount
 	}
 
@@ -58,11 +58,11 @@ func TestSeed(t *testing.T) {
 
 	t.Run("a later run renews the market and adds nothing", func(t *testing.T) {
 		expectedCount := countRows(t, `listings`)
-		box.Clock.Advance(7 * day)
+		server.Clock.Advance(7 * day)
 
-		require.NoError(t, newSeeder(box, drawBlankScene).seedDatabase(t.Context()))
+		require.NoError(t, newSeeder(server, drawBlankScene).seedDatabase(t.Context()))
 
 		assert.Equal(t, expectedCount, countRows(t, `listings`))
-		assert.Greater(t, countRows(t, `listings WHERE status = 'active' AND expires_at > $1`, box.Clock.Now()), 1500)
+		assert.Greater(t, countRows(t, `listings WHERE status = 'active' AND expires_at > $1`, server.Clock.Now()), 1500)
 	})
 }

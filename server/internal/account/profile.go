@@ -32,7 +32,8 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.U
 	var displayName *string
 	if update.DisplayName != nil {
 		displayName = new(usertext.NormalizeLine(*update.DisplayName))
-		if length := utf8.RuneCountInString(*displayName); length < minDisplayNameLength || length > maxDisplayNameLength {
+		length := utf8.RuneCountInString(*displayName)
+		if length < minDisplayNameLength || length > maxDisplayNameLength || usertext.IsBlank(*displayName) {
 			fieldErrors["displayName"] = "Your name must be 2 to 40 characters long"
 		}
 	}
