@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   photo: { borderRadius: radius.small, height: messageSizes.listingPhoto, width: messageSizes.listingPhoto },
   texts: { flex: 1, justifyContent: 'center', minHeight: messageSizes.listingPhoto },
   centred: { alignItems: 'center' },
-  badge: { left: messageSizes.listingPhoto - spacing.xs, position: 'absolute', top: spacing.xxs },
+  badge: { left: spacing.xxs, position: 'absolute', top: spacing.xxs },
 });
 
 export default ListingFilterOption;
