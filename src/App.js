@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -12,7 +13,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import AppFrame from './components/common/AppFrame';
 import EmptyState from './components/common/EmptyState';
-import Toasts from './components/common/Toasts';
 import { RuntimeContext } from './hooks/useRuntime';
 import RootNavigator from './navigation/RootNavigator';
 
@@ -30,14 +30,28 @@ const CrashScreen = ({ resetErrorBoundary }) => (
   />
 );
 
+const StartFailureScreen = () => (
+  <EmptyState
+    icon="construct-outline"
+    title="Thikana couldn't start"
+    message="Check that this phone has free space, then try again."
+    actionTitle="Try again"
+    onAction={() => reloadAppAsync()}
+  />
+);
+
 /** `runtimePromise` is the result of createRuntime, with the entry point's adapters. */
 const App = ({ runtimePromise }) => {
   const [runtime, setRuntime] = useState(null);
+  const [hasStartFailed, setHasStartFailed] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
+  const isReady = (runtime !== null || hasStartFailed) && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    runtimePromise.then(setRuntime);
+    runtimePromise.then(setRuntime, (error) => {
+      console.error('createRuntime failed', error);
+      setHasStartFailed(true);
+    });
   }, [runtimePromise]);
 
   useEffect(() => {
@@ -45,6 +59,7 @@ const App = ({ runtimePromise }) => {
   }, [isReady]);
 
   if (!isReady) return null;
+  if (hasStartFailed) return <StartFailureScreen />;
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
@@ -54,7 +69,6 @@ const App = ({ runtimePromise }) => {
               <RootNavigator />
             </ErrorBoundary>
           </AppFrame>
-          <Toasts />
         </SafeAreaProvider>
       </QueryClientProvider>
     </RuntimeContext>

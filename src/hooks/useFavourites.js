@@ -27,14 +27,20 @@ export function useFavouritePages() {
 async function saveFavourite(account, listingId, isFavourite) {
   const { queryClient, services } = account;
   const queryKey = account.buildQueryKey(...IDS_KEY);
+  const cacheFavourite = (isIncluded) =>
+    queryClient.setQueryData(queryKey, (data) => {
+      const otherIds = data?.listingIds.filter((id) => id !== listingId) ?? NO_IDS;
+      return { listingIds: isIncluded ? [...otherIds, listingId] : otherIds };
+    });
+
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, ({ listingIds } = { listingIds: NO_IDS }) => ({
-    listingIds: isFavourite ? [...listingIds, listingId] : listingIds.filter((id) => id !== listingId),
-  }));
+  cacheFavourite(isFavourite);
 
   try {
     await (isFavourite ? services.favourites.addFavourite(listingId) : services.favourites.removeFavourite(listingId));
   } catch (error) {
+    // The refresh cannot undo the change when the connection is lost.
+    if (!account.isStopped) cacheFavourite(!isFavourite);
     showErrorToast(error.message);
   }
   await account.refreshQueries('favourites');

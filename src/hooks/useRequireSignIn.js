@@ -13,14 +13,15 @@ export default function useRequireSignIn() {
 
   return useCallback(
     async (reason) => {
-      if (!session.getAccount().userId) {
+      // A new user who closes the screen before giving a name has a session, but has not finished signing in.
+      const isComplete = () => Boolean(stores.session.getState().user?.displayName);
+      if (!isComplete()) {
         await new Promise((resolve) => {
           stores.session.setState({ onSignInClosed: resolve });
           navigation.navigate('SignIn', { reason });
         });
       }
-      const account = session.getAccount();
-      return account.userId ? account : null;
+      return isComplete() ? session.getAccount() : null;
     },
     [navigation, session, stores],
   );

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   tab: { alignItems: 'center', flex: 1, gap: spacing.xxs, height: sizes.tabBar, justifyContent: 'center' },
-  badge: { left: '54%', position: 'absolute', top: spacing.xxs },
+  badge: { left: sizes.tabBadgeLeft, position: 'absolute', top: spacing.xxs },
 });
 
 export default TabBar;

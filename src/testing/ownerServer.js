@@ -1,12 +1,13 @@
+import { secondsInDay } from 'date-fns/constants';
+
+import { OWNED_STATUSES } from '../runtime/ownedListingsCache';
 import { ErrorResponse, NETWORK_FAILURE } from './fakeServer';
 import { buildListing } from './listingFixtures';
 
-const SECONDS_PER_DAY = 86400;
-const STATUSES = ['active', 'paused', 'draft', 'expired'];
 const NEXT_STATUSES = { publish: 'active', pause: 'paused', resume: 'active', renew: 'active' };
 
 export function buildOwnedListing(overrides) {
-  const remainingSeconds = 30 * SECONDS_PER_DAY;
+  const remainingSeconds = 30 * secondsInDay;
   const expiresAt = new Date(Date.now() + remainingSeconds * 1000).toISOString();
   return buildListing({ ownerId: 'user-1', contactPhone: '+919845012345', remainingSeconds, expiresAt, ...overrides });
 }
@@ -42,7 +43,7 @@ export function createOwnerServer(initialListings = []) {
     const stats = { views: 214, saves: 18, contactAttempts: 11, leads: 3 };
     return {
       listings: listByStatus(params.status).map((listing) => ({ listing, stats })),
-      counts: Object.fromEntries(STATUSES.map((status) => [status, listByStatus(status).length])),
+      counts: Object.fromEntries(OWNED_STATUSES.map((status) => [status, listByStatus(status).length])),
     };
   }
 

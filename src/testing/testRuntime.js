@@ -21,6 +21,16 @@ function createFakeKeychain() {
   };
 }
 
+function createFakeLinking() {
+  const createOpener = () => jest.fn(async () => {});
+  return {
+    openUrl: createOpener(),
+    openDialler: createOpener(),
+    openDirections: createOpener(),
+    openSettings: createOpener(),
+  };
+}
+
 function createFakeConnectivity(isConnected) {
   let notify;
   return {
@@ -44,7 +54,7 @@ export async function createTestRuntime({ routes, user, isOnline = true, adapter
       connectivity: createFakeConnectivity(isOnline),
       DatePicker: () => null,
       keychain: createFakeKeychain(),
-      linking: { openUrl: jest.fn(), openDialler: jest.fn(), openDirections: jest.fn(), openSettings: jest.fn() },
+      linking: createFakeLinking(),
       location: createFakeLocation(),
       MapView: FakeMapView,
       notifications: createFakeNotifications(),

@@ -1,5 +1,4 @@
 export const ownerSizes = {
-  thumbnail: 96,
   narrowThumbnail: 76,
   progressTrack: 4,
   editorMap: 250,

@@ -1,12 +1,12 @@
 import { formatDate } from './dates';
 import { listActiveGroups } from './filterGroups';
 import { FACING_OPTIONS, getOptionLabel } from './listingOptions';
+import { FURNISHING_DESCRIPTIONS } from './listingText';
 import { formatShortRupees, groupDigits } from './money';
 import { countCharacters, joinParts } from './text';
 
 export const MAX_SEARCH_NAME_LENGTH = 40;
 
-const FURNISHING_TEXTS = { unfurnished: 'Unfurnished', semi: 'Semi-furnished', full: 'Fully furnished' };
 const PARKING_TEXTS = { none: 'No parking', two_wheeler: 'Two-wheeler parking', car: 'Car parking' };
 const OCCUPANT_TEXTS = { women: 'For women', men: 'For men', any: 'Co-ed' };
 
@@ -26,7 +26,7 @@ const DESCRIBERS = {
   budget: describeBudget,
   bedrooms: (filters, group) => joinChosenLabels(filters, group).replaceAll(' BHK,', ','),
   occupants: ({ occupantGender }) => OCCUPANT_TEXTS[occupantGender],
-  furnishing: ({ furnishings }) => furnishings.map((furnishing) => FURNISHING_TEXTS[furnishing]).join(', '),
+  furnishing: ({ furnishings }) => furnishings.map((furnishing) => FURNISHING_DESCRIPTIONS[furnishing]).join(', '),
   parking: ({ parking }) => PARKING_TEXTS[parking],
   availability: ({ availableBy }) => `By ${formatDate(availableBy)}`,
   bathrooms: ({ minBathroomCount }) => `${minBathroomCount}+ bathrooms`,

@@ -1,7 +1,7 @@
 import { getOptionLabel, isSharedType, SHARING_GROUP_OPTIONS, TYPE_OPTIONS } from './listingOptions';
 import { joinParts } from './text';
 
-const FURNISHING_DESCRIPTIONS = { unfurnished: 'Unfurnished', semi: 'Semi-furnished', full: 'Fully furnished' };
+export const FURNISHING_DESCRIPTIONS = { unfurnished: 'Unfurnished', semi: 'Semi-furnished', full: 'Fully furnished' };
 const GENDER_SUFFIXES = { women: ' for women', men: ' for men' };
 
 /** "2 BHK" or "1 RK". */

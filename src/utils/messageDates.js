@@ -1,10 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate } from './dates';
-
-const DAYS_PER_WEEK = 7;
 
 const countDaysSince = (timestamp) => differenceInCalendarDays(new Date(), parseISO(timestamp));
 
@@ -18,7 +17,7 @@ export function formatDay(timestamp) {
   const dayCount = countDaysSince(timestamp);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return dayCount < DAYS_PER_WEEK ? format(parseISO(timestamp), 'EEEE') : formatDate(timestamp);
+  return dayCount < daysInWeek ? format(parseISO(timestamp), 'EEEE') : formatDate(timestamp);
 }
 
 /** The time for a timestamp of today, and the day for an earlier one. */

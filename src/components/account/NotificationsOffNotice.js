@@ -1,15 +1,15 @@
-import { useRuntime } from '../../hooks/useRuntime';
+import useOpenSettings from '../../hooks/useOpenSettings';
 import Notice from '../common/Notice';
 
 const NotificationsOffNotice = ({ style }) => {
-  const { linking } = useRuntime().adapters;
+  const openSettings = useOpenSettings();
   return (
     <Notice
       tone="warning"
       icon="notifications-off-outline"
       message="Notifications off in settings"
       actionTitle="Open settings"
-      onAction={() => linking.openSettings()}
+      onAction={openSettings}
       style={style}
     />
   );

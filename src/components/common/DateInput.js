@@ -1,13 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { borders, colors, radius, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { formatDate, toDateString } from '../../utils/dates';
 import Field from './Field';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import InputFrame from './InputFrame';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -24,7 +25,7 @@ const DateInput = ({ label, placeholder, hint, error, value, onChange }) => {
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[styles.frame, Boolean(error) && styles.invalid]}>
+      <InputFrame isInvalid={Boolean(error)}>
         <Touchable label={`${label}: ${text}`} onPress={() => setIsPickerOpen(true)} style={styles.opener}>
           <Icon name="calendar-outline" color={colors.secondary} />
           <Text variant="bodyLarge" color={value ? colors.heading : colors.secondary}>
@@ -40,7 +41,7 @@ const DateInput = ({ label, placeholder, hint, error, value, onChange }) => {
             onPress={() => onChange(null)}
           />
         ) : null}
-      </View>
+      </InputFrame>
       {isPickerOpen && (
         <DatePicker
           title={label}
@@ -55,15 +56,6 @@ const DateInput = ({ label, placeholder, hint, error, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-    borderWidth: borders.thin,
-    flexDirection: 'row',
-  },
-  invalid: { borderColor: colors.danger },
   opener: {
     alignItems: 'center',
     flex: 1,

@@ -1,10 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
-import { borders, colors, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '../../theme';
+import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '../../theme';
 import Field from './Field';
 import Icon from './Icon';
+import InputFrame from './InputFrame';
 import Text from './Text';
+
+// iOS tints its highlight with selectionColor. Android paints it opaque, which would hide the selected text.
+const SELECTION_COLORS = Platform.select({
+  ios: { selectionColor: colors.action },
+  android: { selectionColor: colors.actionSoft, cursorColor: colors.action, selectionHandleColor: colors.action },
+});
+
+/** The native input that has the keyboard, or null. */
+export const getFocusedInput = () => TextInput.State.currentlyFocusedInput();
 
 /** A text field. `prefix` is text inside its left edge, and `accessory` an element inside its right edge. */
 const Input = ({
@@ -29,7 +39,7 @@ const Input = ({
 
   return (
     <Field label={isLabelHidden ? null : label} hint={hint} error={error} style={style}>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <InputFrame isFocused={isFocused} isInvalid={Boolean(error)} style={styles.frame}>
         {icon && <Icon name={icon} color={isFocused ? colors.action : colors.secondary} />}
         {prefix && (
           <Text variant="bodyLarge" color={colors.secondary}>
@@ -40,32 +50,20 @@ const Input = ({
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.action}
+          {...SELECTION_COLORS}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
         {accessory}
-      </View>
+      </InputFrame>
     </Field>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-    borderWidth: borders.thin,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    minHeight: sizes.input,
-    paddingHorizontal: spacing.gutter,
-  },
-  focused: { borderColor: colors.action },
-  invalid: { borderColor: colors.danger },
+  frame: { gap: spacing.sm, minHeight: sizes.input, paddingHorizontal: spacing.gutter },
   input: {
     alignSelf: 'stretch',
     color: colors.heading,

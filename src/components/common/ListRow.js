@@ -9,7 +9,7 @@ const CHEVRON = <Icon name="chevron-forward" color={colors.secondary} />;
 
 /** A pressable row for a flush Card. `accessory` replaces the chevron. */
 const ListRow = ({ icon, title, subtitle, label = title, accessory = CHEVRON, isDestructive, style, ...props }) => (
-  <Touchable label={label} style={[styles.row, style]} {...props}>
+  <Touchable label={label} accessibilityHint={subtitle || undefined} style={[styles.row, style]} {...props}>
     {icon && <Icon name={icon} size="large" color={isDestructive ? colors.danger : colors.action} />}
     <View style={styles.texts}>
       <Text variant="strong" weight="medium" color={isDestructive ? colors.danger : undefined}>

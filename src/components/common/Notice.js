@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { radius, sizes, spacing, tones } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -8,8 +9,10 @@ import Touchable from './Touchable';
 /** An inline message, with an optional action. `tone` is a key of the theme's tones. */
 const Notice = ({ message, icon = 'information-circle-outline', tone = 'info', actionTitle, onAction, style }) => {
   const { fill, text } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && message);
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }, style]}>
+    <View role={isAlert ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }, style]}>
       <Icon name={icon} color={text} />
       <Text variant="caption" weight="medium" color={text} style={styles.message}>
         {message}

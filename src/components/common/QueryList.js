@@ -1,24 +1,16 @@
-import { useState } from 'react';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useRuntime';
+import useRefreshControl from '../../hooks/useRefreshControl';
 import { colors, spacing } from '../../theme';
-import Notice from './Notice';
 import QueryFallback from './QueryFallback';
+import RefreshErrorNotice from './RefreshErrorNotice';
 
 /**
  * A FlatList of `items` from `query`, with its loading, offline, error and empty states, pull to refresh and paging.
  * `subject` completes "Couldn't load …".
  */
 const QueryList = ({ query, items, subject, skeletonLayout, emptyState, contentContainerStyle, ...listProps }) => {
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const handleRefresh = async () => {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  };
+  const refreshControl = useRefreshControl(query.refetch);
 
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -28,32 +20,14 @@ const QueryList = ({ query, items, subject, skeletonLayout, emptyState, contentC
     return <QueryFallback query={query} subject={subject} skeletonLayout={skeletonLayout} />;
   }
 
-  const errorNotice = query.isError && isOnline && (
-    <Notice
-      tone="danger"
-      icon="alert-circle-outline"
-      message={`Couldn't refresh ${subject}`}
-      actionTitle="Retry"
-      onAction={() => query.refetch()}
-      style={styles.notice}
-    />
-  );
-
   return (
     <>
-      {errorNotice}
+      <RefreshErrorNotice query={query} subject={subject} style={styles.notice} />
       <FlatList
         data={items}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentContainerStyle]}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing && isOnline}
-            onRefresh={handleRefresh}
-            colors={[colors.action]}
-            tintColor={colors.action}
-          />
-        }
+        refreshControl={refreshControl}
         onEndReached={handleEndReached}
         ListEmptyComponent={emptyState}
         ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.action} /> : null}

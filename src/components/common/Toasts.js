@@ -28,7 +28,13 @@ const Toasts = () => {
   const bottomOffset = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xxl;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} swipeable={false} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+        swipeable={false}
+      />
     </View>
   );
 };

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
-import { radius, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import { ownerSizes } from '../../theme/owner';
 import { formatListingTitle, formatPlaceName } from '../../utils/listingText';
 import Text from '../common/Text';
@@ -14,7 +14,7 @@ function describeLocation({ localityName, city, lat }) {
 
 /** An owner's listing in one row, with `children` below its text. Takes an incomplete draft too. */
 const ListingOverview = ({ listing, children }) => {
-  const photoSize = useIsNarrowWindow() ? ownerSizes.narrowThumbnail : ownerSizes.thumbnail;
+  const photoSize = useIsNarrowWindow() ? ownerSizes.narrowThumbnail : sizes.thumbnail;
 
   return (
     <View style={styles.row}>

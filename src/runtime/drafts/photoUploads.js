@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { listFileNames } from '../../utils/listingForm';
+import { isFinalRefusal } from './draftRequests';
 import FormError from './FormError';
 
 const MISSING_FILE_MESSAGE = 'This photo is no longer on your phone. Remove it and add it again';
@@ -53,7 +54,7 @@ export function createPhotoUploads(account, storage, directory) {
   async function uploadFormPhotos(form) {
     const error = (await Promise.all(listFileNames(form).map(uploadFile))).find(Boolean);
     if (!error) return;
-    throw error.isRefusal && error.status !== 401 ? new FormError({ photoIds: error.message }) : error;
+    throw isFinalRefusal(error) ? new FormError({ photoIds: error.message }) : error;
   }
 
   return { store, uploadFile, uploadFormPhotos };

@@ -6,10 +6,12 @@ import Notice from '../../components/common/Notice';
 import ListingPhoto from '../../components/listings/ListingPhoto';
 import { useAccount } from '../../hooks/useRuntime';
 import { buildCardPhotoUrl } from '../../services/photoService';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, sizes, spacing } from '../../theme';
 import { ownerSizes } from '../../theme/owner';
 import UploadStatus from './UploadStatus';
 import useUploadState from './useUploadState';
+
+const ACTION_COUNT = 4;
 
 const PhotoRow = ({ photo, index, photoCount, isUploadDeferred, onMove, onRemove }) => {
   const { drafts } = useAccount();
@@ -80,7 +82,8 @@ const styles = StyleSheet.create({
   preview: { flexShrink: 1, height: ownerSizes.photoPreviewHeight, width: ownerSizes.photoPreviewWidth },
   photo: { borderRadius: radius.small, flex: 1 },
   coverBadge: { bottom: spacing.xs, left: spacing.xs, position: 'absolute' },
-  details: { flexGrow: 1, justifyContent: 'space-between' },
+  // With an automatic basis, Yoga would give the progress track the whole row and leave the preview no width.
+  details: { flexBasis: ACTION_COUNT * sizes.touchTarget, flexGrow: 1, justifyContent: 'space-between' },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
   error: { borderRadius: 0 },
 });

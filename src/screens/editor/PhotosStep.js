@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import Field from '../../components/common/Field';
 import Notice from '../../components/common/Notice';
+import useOpenSettings from '../../hooks/useOpenSettings';
 import { useAccount } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { showErrorToast } from '../../utils/feedback';
@@ -24,7 +25,8 @@ function describePhotoCount(photoCount) {
 }
 
 const PhotosStep = ({ draft, form: { photos }, errors, onChange }) => {
-  const { drafts, adapters } = useAccount();
+  const { drafts } = useAccount();
+  const openSettings = useOpenSettings();
   const adding = useMutation({
     mutationFn: (source) => drafts.addPhotos(draft.id, source),
     onError: (_, source) => showErrorToast(`Couldn't open ${source === 'camera' ? 'the camera' : 'your photos'}`),
@@ -60,7 +62,7 @@ const PhotosStep = ({ draft, form: { photos }, errors, onChange }) => {
           icon="lock-closed-outline"
           message={DENIAL_MESSAGES[adding.variables]}
           actionTitle="Open settings"
-          onAction={() => adapters.linking.openSettings().catch(() => showErrorToast("Couldn't open settings"))}
+          onAction={openSettings}
         />
       )}
       <View style={styles.photos}>

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ErrorResponse } from '../../testing/fakeServer';
+import { ErrorResponse, NETWORK_FAILURE } from '../../testing/fakeServer';
 import { buildListing } from '../../testing/listingFixtures';
 import renderApp from '../../testing/renderApp';
 import { TEST_USER } from '../../testing/testRuntime';
@@ -77,4 +77,17 @@ test('a listing that has gone says so', async () => {
   await openDetails({}, { 'GET /listings/listing-1': new ErrorResponse(404) });
 
   expect(await screen.findByRole('button', { name: 'Keep looking' })).toBeVisible();
+});
+
+test('the heart reverts when the connection is lost during the request', async () => {
+  const routes = {
+    'GET /favourites/ids': { listingIds: [] },
+    'PUT /favourites/listing-1': NETWORK_FAILURE,
+    'GET /healthz': NETWORK_FAILURE,
+  };
+  const app = await openDetails({}, routes);
+
+  await app.press('Add to favourites');
+
+  expect(await screen.findByRole('button', { name: 'Add to favourites, unavailable offline' })).toBeVisible();
 });

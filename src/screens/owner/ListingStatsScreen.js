@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Badge from '../../components/common/Badge';
 import Card from '../../components/common/Card';
 import ChipGroup from '../../components/common/ChipGroup';
 import Divider from '../../components/common/Divider';
 import ListRow from '../../components/common/ListRow';
-import Notice from '../../components/common/Notice';
 import QueryFallback from '../../components/common/QueryFallback';
+import RefreshErrorNotice from '../../components/common/RefreshErrorNotice';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
@@ -16,8 +16,8 @@ import ListingOverview from '../../components/listings/ListingOverview';
 import { useAccountQuery } from '../../hooks/useAccountQuery';
 import useOpenTab from '../../hooks/useOpenTab';
 import useOwnedListing from '../../hooks/useOwnedListing';
-import { useIsOnline } from '../../hooks/useRuntime';
-import { colors, spacing } from '../../theme';
+import useRefreshControl from '../../hooks/useRefreshControl';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import ChartCard from './ChartCard';
 import { COUNTERS } from './counters';
@@ -35,43 +35,19 @@ const getTotals = (stats, dayCount) => stats[`last${dayCount}Days`] ?? stats;
 const ListingStatsScreen = ({ navigation, route }) => {
   const { listingId } = route.params;
   const openTab = useOpenTab();
-  const isOnline = useIsOnline();
   const { listing } = useOwnedListing(listingId);
   const query = useAccountQuery(['listingStats', listingId], (services) => services.listings.getStats(listingId));
   const [dayCount, setDayCount] = useState(PERIOD_OPTIONS[0].value);
   const [counter, setCounter] = useState(COUNTERS[0]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(query.refetch);
   const stats = query.data;
-
-  const handleRefresh = async () => {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  };
-
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing && isOnline}
-      onRefresh={handleRefresh}
-      colors={[colors.action]}
-      tintColor={colors.action}
-    />
-  );
 
   return (
     <Screen>
       <ScreenHeader title="Statistics" />
       {stats ? (
         <ScrollContent reachesBottom refreshControl={refreshControl} contentContainerStyle={styles.content}>
-          {query.isError && isOnline && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              message="Couldn't refresh the statistics"
-              actionTitle="Retry"
-              onAction={handleRefresh}
-            />
-          )}
+          <RefreshErrorNotice query={query} subject="the statistics" />
           <Card isFlush>
             {listing && (
               <>

@@ -1,4 +1,5 @@
-const DAYS_PER_WEEK = 7;
+import { daysInWeek } from 'date-fns/constants';
+
 // More bars than this are too thin to read on a 320-point screen.
 const MAX_BAR_COUNT = 45;
 const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
@@ -12,8 +13,8 @@ export const SECTION_COUNT = 3;
  */
 export function buildBars(daily, dailyField, dayCount) {
   const dates = Object.keys(daily).sort().slice(-dayCount);
-  const weeksPerBar = Math.ceil(dates.length / DAYS_PER_WEEK / MAX_BAR_COUNT);
-  const daysPerBar = dates.length <= MAX_BAR_COUNT ? 1 : weeksPerBar * DAYS_PER_WEEK;
+  const weeksPerBar = Math.ceil(dates.length / daysInWeek / MAX_BAR_COUNT);
+  const daysPerBar = dates.length <= MAX_BAR_COUNT ? 1 : weeksPerBar * daysInWeek;
 
   const bars = [];
   for (let endIndex = dates.length; endIndex > 0; endIndex -= daysPerBar) {
@@ -26,7 +27,7 @@ export function buildBars(daily, dailyField, dayCount) {
 /** "day", "week" or "2 weeks". */
 export function describeBarPeriod(daysPerBar) {
   if (daysPerBar === 1) return 'day';
-  return daysPerBar === DAYS_PER_WEEK ? 'week' : `${daysPerBar / DAYS_PER_WEEK} weeks`;
+  return daysPerBar === daysInWeek ? 'week' : `${daysPerBar / daysInWeek} weeks`;
 }
 
 /** The top of an axis that holds `maxValue` in SECTION_COUNT round, whole steps. */

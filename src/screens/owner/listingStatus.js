@@ -1,8 +1,8 @@
+import { secondsInDay } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
-const SECONDS_PER_DAY = 86400;
 const EXPIRY_WARNING_DAYS = 3;
 
 /** The one lifecycle action of each published status. `writeType` is a key of runtime/writes/ownerWrites.js. */
@@ -15,7 +15,7 @@ export const TRANSITIONS = {
 /** The server's figure ages in the cache, and the phone's clock can be slow, so the smaller of the two applies. */
 function countDaysLeft({ remainingSeconds, expiresAt }) {
   const secondsByClock = expiresAt ? (parseISO(expiresAt) - Date.now()) / 1000 : Infinity;
-  return Math.ceil(Math.min(remainingSeconds, secondsByClock) / SECONDS_PER_DAY);
+  return Math.ceil(Math.min(remainingSeconds, secondsByClock) / secondsInDay);
 }
 
 /** The props of a listing's status Badge. */

@@ -8,6 +8,7 @@ import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import ProfileForm from '../../components/account/ProfileForm';
+import useFocusedInputScroll from '../../components/common/useFocusedInputScroll';
 import { useIsOnline, useRuntime, useUser } from '../../hooks/useRuntime';
 import { colors, radius, spacing } from '../../theme';
 import CodeStep from './CodeStep';
@@ -17,6 +18,7 @@ import signInReasons from './signInReasons';
 const SignInScreen = ({ navigation, route }) => {
   const sessionStore = useRuntime().stores.session;
   const insets = useSafeAreaInsets();
+  const inputScrollProps = useFocusedInputScroll();
   const isOnline = useIsOnline();
   const user = useUser();
   const [email, setEmail] = useState('');
@@ -59,7 +61,7 @@ const SignInScreen = ({ navigation, route }) => {
         </Text>
         <IconButton label="Close" icon="close" variant="plain" color={colors.onDark} onPress={navigation.goBack} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} {...inputScrollProps}>
         <View style={styles.panel}>
           <Text role="heading" variant="title" color={colors.onDark}>
             {title}

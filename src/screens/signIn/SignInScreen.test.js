@@ -53,3 +53,12 @@ test('a 401 returns to sign-in', async () => {
   expect(await screen.findByText('Please sign in again')).toBeVisible();
   expect(await app.runtime.adapters.keychain.readToken()).toBeNull();
 });
+
+test('a user who skipped the name step is asked for a name before posting', async () => {
+  const app = await renderApp({ user: { ...TEST_USER, displayName: null } });
+
+  await app.press('Profile', 'tab');
+  await app.press('Post your property');
+
+  expect(await screen.findByText('What should we call you?')).toBeVisible();
+});
