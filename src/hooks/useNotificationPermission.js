@@ -19,10 +19,16 @@ export default function useNotificationPermission() {
   });
 
   const requestPermission = useCallback(async () => {
-    const currentPermission = await notifications.getPermission();
-    const answer = currentPermission === 'undetermined' ? await notifications.requestPermission() : currentPermission;
-    queryClient.setQueryData(QUERY_KEY, answer);
-    return answer === 'granted';
+    try {
+      const currentPermission = await notifications.getPermission();
+      const answer = currentPermission === 'undetermined' ? await notifications.requestPermission() : currentPermission;
+      queryClient.setQueryData(QUERY_KEY, answer);
+      return answer === 'granted';
+    } catch (error) {
+      // The action that led to the prompt has already succeeded.
+      console.warn('requestPermission failed', error);
+      return false;
+    }
   }, [notifications, queryClient]);
 
   return { isDenied: permission === 'denied', canRequest: permission === 'undetermined', requestPermission };

@@ -80,11 +80,11 @@ export async function openDrafts(account) {
       storage.updateDraft(id, { form: getCommittedForm(storage.getDraft(id)), fieldErrors: {}, isRefused: false }),
 
     /** Deletes the listing from the device now, and from the server through the write queue. */
-    async deleteListing(id) {
+    async deleteListing(id, { isSilent = false } = {}) {
       const draft = storage.getDraft(id);
       const isDeviceOnly = draft?.version === null && draft.unconfirmedInput === null;
       await storage.removeDraft(id);
-      if (!isDeviceOnly) await account.writeQueue.enqueue('deleteListing', { listingId: id });
+      if (!isDeviceOnly) await account.writeQueue.enqueue('deleteListing', { listingId: id, isSilent });
     },
 
     /** Starts syncing, and returns the function that stops it. */

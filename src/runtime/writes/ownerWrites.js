@@ -22,7 +22,7 @@ export default {
 
   deleteListing: {
     failureMessage: "Couldn't delete your listing",
-    async send(account, { listingId }) {
+    async send(account, { listingId, isSilent }) {
       // A first save that is still in flight would create the listing after its deletion.
       await account.drafts.flushDraft(listingId);
       try {
@@ -32,7 +32,7 @@ export default {
         if (error.status !== 404) throw error;
       }
       await cacheOwnedListing(account, listingId, null);
-      showSuccessToast('Listing deleted');
+      if (!isSilent) showSuccessToast('Listing deleted');
     },
   },
 };

@@ -44,6 +44,22 @@ describe('a new listing', () => {
     expect(app.backend.listings.size).toBe(0);
   });
 
+  test('that is still blank after a refused Publish leaves no draft', async () => {
+    const app = await renderOwnerApp();
+    await app.press('New listing');
+    await app.press('Contact', 'tab');
+    const [id] = Object.keys(app.runtime.session.getAccount().drafts.store.getState().drafts);
+    app.backend.failOnce(`POST /listings/${id}/publish`, buildFieldRefusal({ type: 'Choose a type' }));
+    await app.press('Publish');
+    await screen.findByText('Choose a type');
+
+    await app.press('Close editor');
+    await act(() => jest.advanceTimersByTimeAsync(0));
+
+    expect(app.backend.listings.get(id).status).toBe('removed');
+    expect(screen.queryByText('Listing deleted')).toBeNull();
+  });
+
   test('cannot be published offline, and says why', async () => {
     const app = await renderOwnerApp({ isOnline: false });
     await app.press('New listing');
@@ -181,6 +197,17 @@ describe('Publish', () => {
     expect(await screen.findByText('Bad rent')).toBeVisible();
     await app.press('Contact, needs a fix', 'tab');
     expect(screen.getByText('Bad phone')).toBeVisible();
+  });
+
+  test('offers to post a similar home, which starts from the same fields', async () => {
+    const app = await openEditor('draft', 'Contact');
+    await app.press('Publish');
+
+    await app.press('Post a similar home');
+    await app.press('Price', 'tab');
+
+    expect(screen.getByRole('heading', { name: 'New listing' })).toBeVisible();
+    expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('28,000');
   });
 
   test('is blocked by an unparsable optional amount', async () => {

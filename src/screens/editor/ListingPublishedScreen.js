@@ -2,25 +2,35 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
+import Divider from '../../components/common/Divider';
 import Footer from '../../components/common/Footer';
 import Icon from '../../components/common/Icon';
+import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScrollContent from '../../components/common/ScrollContent';
 import Text from '../../components/common/Text';
 import ListingOverview from '../../components/listings/ListingOverview';
+import useDuplicateListing from '../../hooks/useDuplicateListing';
 import useOpenTab from '../../hooks/useOpenTab';
 import { colors, radius, sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { buildForm } from '../../utils/listingForm';
 
 const ListingPublishedScreen = ({ navigation, route }) => {
   const { listing } = route.params;
   const insets = useSafeAreaInsets();
   const openTab = useOpenTab();
+  const duplicateListing = useDuplicateListing();
   const openMyListings = () => openTab('MyListings', { status: 'active' });
 
   const handleView = () => {
     openMyListings();
     navigation.navigate('ListingDetail', { listingId: listing.id });
+  };
+
+  const handlePostSimilar = () => {
+    openMyListings();
+    duplicateListing(buildForm(listing));
   };
 
   return (
@@ -39,6 +49,8 @@ const ListingPublishedScreen = ({ navigation, route }) => {
         </View>
         <Card isFlush>
           <ListingOverview listing={listing} />
+          <Divider />
+          <ListRow icon="copy-outline" title="Post a similar home" onPress={handlePostSimilar} />
         </Card>
       </ScrollContent>
       <Footer style={styles.footer}>

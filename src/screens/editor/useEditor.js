@@ -22,6 +22,7 @@ export default function useEditor(draft) {
   const errors = { ...draft.fieldErrors, ...inputErrors };
   const isChanged = !isSameData(draft.form, getCommittedForm(draft));
   const [stepIndex, setStepIndex] = useState(listInvalidSteps(errors)[0] ?? 0);
+  const [blankForm] = useState(draft.version === null ? draft.savedForm : null);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   function openStep(index) {
@@ -82,6 +83,9 @@ export default function useEditor(draft) {
   }
 
   function close() {
+    // Publish saves the form to get its errors, even a form that was never filled in.
+    if (draft.version !== null && isSameData(draft.form, blankForm)) drafts.deleteListing(draft.id, { isSilent: true });
+
     if (!isChanged || publishing.isPending) navigation.pop();
     else if (draft.isPublished) setIsDiscardOpen(true);
     else saveDraft();

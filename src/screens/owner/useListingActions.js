@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import useDuplicateListing from '../../hooks/useDuplicateListing';
 import useOpenTab from '../../hooks/useOpenTab';
 import useQueuedWrites from '../../hooks/useQueuedWrites';
 import { useAccount, useIsOnline } from '../../hooks/useRuntime';
 import ownerWrites from '../../runtime/writes/ownerWrites';
-import { showSuccessToast } from '../../utils/feedback';
 import { buildForm } from '../../utils/listingForm';
 import { TRANSITIONS } from './listingStatus';
 
@@ -12,6 +12,7 @@ export default function useListingActions({ id, listing, draft }) {
   const { drafts, writeQueue } = useAccount();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const duplicateListing = useDuplicateListing();
   const isOnline = useIsOnline();
   const waitingType = useQueuedWrites(({ type, payload }) => type in ownerWrites && payload.listingId === id).at(
     -1,
@@ -33,9 +34,6 @@ export default function useListingActions({ id, listing, draft }) {
     openStats: () => navigation.navigate('ListingStats', { listingId: id }),
     openLeads: () => openTab('Leads', { listingId: id }),
 
-    duplicateListing() {
-      navigation.navigate('ListingEditor', { listingId: drafts.duplicateForm(draft?.form ?? buildForm(listing)) });
-      showSuccessToast('Copied. Change what is different, then publish');
-    },
+    duplicateListing: () => duplicateListing(draft?.form ?? buildForm(listing)),
   };
 }
