@@ -19,8 +19,8 @@ export default function useNotificationTaps() {
 
   useEffect(() => {
     const openerByScreen = {
-      listing: (listingId) => navigation.navigate('ListingDetail', { listingId }),
-      conversation: (conversationId) => navigation.navigate('Thread', { conversationId }),
+      listing: (listingId) => navigation.navigate('ListingDetail', { listingId }, { pop: true }),
+      conversation: (conversationId) => navigation.navigate('Thread', { conversationId }, { pop: true }),
       async saved_search(searchId) {
         const search = await findSavedSearch(session.getAccount(), searchId);
         if (!search) {

@@ -34,6 +34,17 @@ test('a listing target opens the listing', async () => {
   expect(screen.getByRole('button', { name: 'Navigate' })).toBeVisible();
 });
 
+test('a target that is already in the stack closes the screens above it', async () => {
+  const app = await tapNotification(THREAD_TARGET);
+  await app.press('View 2 BHK flat in HSR Layout');
+  await screen.findByRole('button', { name: 'Navigate' });
+
+  await act(async () => app.notifications.tap({ userId: TEST_USER.id, target: THREAD_TARGET }));
+  await app.press('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Inbox', selected: true })).toBeVisible();
+});
+
 test('a saved search target opens the map with its filters', async () => {
   const { runtime } = await tapNotification({ screen: 'saved_search', id: SEARCH.id });
 

@@ -40,6 +40,8 @@ const RootEffects = () => {
   return null;
 };
 
+// From a screen above the tabs, open one that has `getId` with `{ pop: true }`. Otherwise navigate() moves an earlier
+// instance to the top, and a reordered native stack stops taking touches (react-native-screens issue 4382).
 const RootNavigator = () => {
   const { stores } = useRuntime();
   const [isReady, setIsReady] = useState(false);

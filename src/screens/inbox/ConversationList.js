@@ -1,5 +1,5 @@
+import NotificationsPrompt from '../../components/account/NotificationsPrompt';
 import EmptyState from '../../components/common/EmptyState';
-import Notice from '../../components/common/Notice';
 import QueryList from '../../components/common/QueryList';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useOpenTab from '../../hooks/useOpenTab';
@@ -18,18 +18,9 @@ const EMPTY_STATE_BY_MODE = {
 
 const ConversationList = () => {
   const { query, rows } = useInbox();
-  const { canRequest, requestPermission } = useNotificationPermission();
+  const { canRequest } = useNotificationPermission();
   const openTab = useOpenTab();
   const { tab, ...emptyStateText } = EMPTY_STATE_BY_MODE[useDeviceStore('session', (state) => state.mode)];
-
-  const permissionNotice = (
-    <Notice
-      icon="notifications-outline"
-      message="Get notified of new messages"
-      actionTitle="Turn on"
-      onAction={requestPermission}
-    />
-  );
 
   return (
     <QueryList
@@ -38,7 +29,9 @@ const ConversationList = () => {
       subject="your messages"
       keyExtractor={(row) => row.threadKey}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
-      ListHeaderComponent={canRequest && rows.length > 0 ? permissionNotice : null}
+      ListHeaderComponent={
+        canRequest && rows.length > 0 ? <NotificationsPrompt message="Get notified of new messages" /> : null
+      }
       emptyState={
         <EmptyState
           icon="chatbubbles-outline"

@@ -32,7 +32,9 @@ export default function useContactActions(listing) {
     // Recorded after sign-in, so that the server can leave out an owner who was signed out.
     const account = await requireSignIn('message');
     recordEvent('message');
-    if (account && account.userId !== listing.ownerId) navigation.navigate('Thread', { listingId: listing.id });
+    if (account && account.userId !== listing.ownerId) {
+      navigation.navigate('Thread', { listingId: listing.id }, { pop: true });
+    }
   }
 
   function startNavigation() {

@@ -51,7 +51,10 @@ const ListingStatsScreen = ({ navigation, route }) => {
           <Card isFlush>
             {listing && (
               <>
-                <Touchable label="View listing" onPress={() => navigation.navigate('ListingDetail', { listingId })}>
+                <Touchable
+                  label="View listing"
+                  onPress={() => navigation.navigate('ListingDetail', { listingId }, { pop: true })}
+                >
                   <ListingOverview listing={listing}>
                     <Badge {...describeStatus(listing)} style={styles.badge} />
                   </ListingOverview>

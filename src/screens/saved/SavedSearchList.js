@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import NotificationsPrompt from '../../components/account/NotificationsPrompt';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import EmptyState from '../../components/common/EmptyState';
 import QueryList from '../../components/common/QueryList';
@@ -19,7 +20,7 @@ const SavedSearchList = () => {
   const { writeQueue } = useAccount();
   const showSearch = useDeviceStore('map', (state) => state.showSearch);
   const { query, searches } = useSavedSearches();
-  const { isDenied, requestPermission } = useNotificationPermission();
+  const { isDenied, canRequest, requestPermission } = useNotificationPermission();
   const [searchToDelete, setSearchToDelete] = useState(null);
   useRefreshOnFocus('savedSearches');
 
@@ -38,6 +39,13 @@ const SavedSearchList = () => {
     setSearchToDelete(null);
   };
 
+  const renderPermissionNotice = () => {
+    if (searches.length > 0 && isDenied) return <NotificationsOffNotice />;
+    // Alerts that were turned on from another phone have never asked this one.
+    const needsPermission = canRequest && searches.some((search) => search.alertsOn);
+    return needsPermission ? <NotificationsPrompt message="Get your alerts on this phone" /> : null;
+  };
+
   return (
     <>
       <QueryList
@@ -45,7 +53,7 @@ const SavedSearchList = () => {
         items={searches}
         subject="your searches"
         skeletonLayout="text"
-        ListHeaderComponent={searches.length > 0 && isDenied ? <NotificationsOffNotice /> : null}
+        ListHeaderComponent={renderPermissionNotice()}
         ListFooterComponent={
           searches.length > 0 ? (
             <Text variant="caption" align="center">
