@@ -1,4 +1,4 @@
-import NotificationsPrompt from '../../components/account/NotificationsPrompt';
+import NotificationPermissionNotice from '../../components/account/NotificationPermissionNotice';
 import EmptyState from '../../components/common/EmptyState';
 import QueryList from '../../components/common/QueryList';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
@@ -30,7 +30,9 @@ const ConversationList = () => {
       keyExtractor={(row) => row.threadKey}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
       ListHeaderComponent={
-        canRequest && rows.length > 0 ? <NotificationsPrompt message="Get notified of new messages" /> : null
+        canRequest && rows.length > 0 ? (
+          <NotificationPermissionNotice promptMessage="Get notified of new messages" />
+        ) : null
       }
       emptyState={
         <EmptyState

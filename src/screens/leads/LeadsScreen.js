@@ -1,7 +1,9 @@
+import NotificationPermissionNotice from '../../components/account/NotificationPermissionNotice';
 import EmptyState from '../../components/common/EmptyState';
 import QueryList from '../../components/common/QueryList';
 import Screen from '../../components/common/Screen';
 import TabHeader from '../../components/common/TabHeader';
+import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useOpenTab from '../../hooks/useOpenTab';
 import LeadCard from './LeadCard';
 import ListingFilter from './ListingFilter';
@@ -11,6 +13,7 @@ import useLeads from './useLeads';
 const LeadsScreen = ({ navigation, route }) => {
   const listingId = route.params?.listingId;
   const { query, leads, listings } = useLeads(listingId);
+  const { canRequest } = useNotificationPermission();
   const openTab = useOpenTab();
   const selectListing = (id) => navigation.setParams({ listingId: id });
   const hasOtherLeads = listingId !== undefined && listings.items.length > 0;
@@ -29,6 +32,11 @@ const LeadsScreen = ({ navigation, route }) => {
         skeletonLayout="text"
         keyExtractor={(lead) => lead.conversationId}
         renderItem={({ item }) => <LeadCard lead={item} />}
+        ListHeaderComponent={
+          canRequest && leads.length > 0 ? (
+            <NotificationPermissionNotice promptMessage="Get notified of new leads" />
+          ) : null
+        }
         emptyState={
           <EmptyState
             icon="people-outline"

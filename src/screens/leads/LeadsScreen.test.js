@@ -100,3 +100,9 @@ test('a failed request does not look like an absence of leads', async () => {
 
   expect(await screen.findByText("Couldn't load your leads")).toBeVisible();
 });
+
+test('an owner with leads is offered notifications', async () => {
+  await renderLeads();
+
+  expect(await screen.findByText('Get notified of new leads')).toBeVisible();
+});

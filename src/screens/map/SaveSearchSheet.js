@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import NotificationsOffNotice from '../../components/account/NotificationsOffNotice';
+import NotificationPermissionNotice from '../../components/account/NotificationPermissionNotice';
 import Badge from '../../components/common/Badge';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
@@ -49,7 +49,7 @@ const SaveSearchSheet = ({ search, onClose }) => {
           onChange={form.setAlertsOn}
         />
       </Card>
-      {form.areAlertsBlocked && <NotificationsOffNotice />}
+      {form.areAlertsBlocked && <NotificationPermissionNotice />}
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message="Saving a search needs a connection" />}
       {isOnline && form.error && (
         <Notice

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 
-import NotificationsOffNotice from '../../components/account/NotificationsOffNotice';
+import NotificationPermissionNotice from '../../components/account/NotificationPermissionNotice';
 import Card from '../../components/common/Card';
 import Divider from '../../components/common/Divider';
 import Screen from '../../components/common/Screen';
@@ -33,7 +33,7 @@ const SETTINGS = [
 const NotificationSettingsScreen = () => {
   const { writeQueue } = useAccount();
   const { profile, isWaiting } = useProfile();
-  const { isDenied, requestPermission } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission();
 
   const handleChange = ({ field, isEmail }, isOn) => {
     writeQueue.enqueue('updateUser', { notificationSettings: { [field]: isOn } });
@@ -44,7 +44,7 @@ const NotificationSettingsScreen = () => {
     <Screen>
       <ScreenHeader title="Notification settings" />
       <ScrollContent reachesBottom>
-        {isDenied && <NotificationsOffNotice />}
+        <NotificationPermissionNotice />
         <Card isFlush>
           {SETTINGS.map((setting, index) => (
             <Fragment key={setting.field}>

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import NotificationsPrompt from '../../components/account/NotificationsPrompt';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
 import EmptyState from '../../components/common/EmptyState';
 import QueryList from '../../components/common/QueryList';
 import Text from '../../components/common/Text';
-import NotificationsOffNotice from '../../components/account/NotificationsOffNotice';
+import NotificationPermissionNotice from '../../components/account/NotificationPermissionNotice';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useRefreshOnFocus from '../../hooks/useRefreshOnFocus';
 import { useAccount, useDeviceStore } from '../../hooks/useRuntime';
@@ -39,12 +38,8 @@ const SavedSearchList = () => {
     setSearchToDelete(null);
   };
 
-  const renderPermissionNotice = () => {
-    if (searches.length > 0 && isDenied) return <NotificationsOffNotice />;
-    // Alerts that were turned on from another phone have never asked this one.
-    const needsPermission = canRequest && searches.some((search) => search.alertsOn);
-    return needsPermission ? <NotificationsPrompt message="Get your alerts on this phone" /> : null;
-  };
+  // Alerts that were turned on from another phone have never asked this one for the permission.
+  const hasPermissionNotice = isDenied ? searches.length > 0 : canRequest && searches.some((search) => search.alertsOn);
 
   return (
     <>
@@ -53,7 +48,9 @@ const SavedSearchList = () => {
         items={searches}
         subject="your searches"
         skeletonLayout="text"
-        ListHeaderComponent={renderPermissionNotice()}
+        ListHeaderComponent={
+          hasPermissionNotice ? <NotificationPermissionNotice promptMessage="Get your alerts on this phone" /> : null
+        }
         ListFooterComponent={
           searches.length > 0 ? (
             <Text variant="caption" align="center">
