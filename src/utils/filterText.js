@@ -45,12 +45,12 @@ export function describeFilters(filters) {
 }
 
 /** "2 BHK in HSR Layout · Up to ₹30k", or the longest shorter form that fits a saved search's name. */
-export function suggestSearchName(filters, areaName) {
+export function suggestSearchName(filters, areaName, preposition = 'in') {
   const texts = Object.fromEntries(
     listActiveGroups(filters).map((group) => [group.name, describeGroup(filters, group)]),
   );
-  const name = `${texts.bedrooms ?? texts.types ?? 'Homes'} in ${areaName}`;
-  const candidates = [joinParts(name, texts.budget), name, `Homes in ${areaName}`];
+  const name = `${texts.bedrooms ?? texts.types ?? 'Homes'} ${preposition} ${areaName}`;
+  const candidates = [joinParts(name, texts.budget), name, `Homes ${preposition} ${areaName}`];
   return (
     candidates.find((candidate) => countCharacters(candidate) <= MAX_SEARCH_NAME_LENGTH) ??
     [...areaName].slice(0, MAX_SEARCH_NAME_LENGTH).join('').trim()

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import ListingCard from '../../components/listings/ListingCard';
-import { useIsOnline } from '../../hooks/useRuntime';
-import { colors, sizes, spacing } from '../../theme';
+import useRefreshControl from '../../hooks/useRefreshControl';
+import { sizes, spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 
 const CARDS_PER_SCREEN = 4;
@@ -13,8 +13,7 @@ const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRef
   const listRef = useRef(null);
   const [initialOffset] = useState(getInitialOffset);
   const isRestoredRef = useRef(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(onRefresh);
 
   const handleContentSizeChange = () => {
     if (!isRestoredRef.current) listRef.current.scrollToOffset({ offset: initialOffset, animated: false });
@@ -24,12 +23,6 @@ const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRef
   const handleScroll = ({ nativeEvent }) => {
     // A list that has just left the screen has no size, and reports an offset of 0.
     if (nativeEvent.layoutMeasurement.height > 0) onOffsetChange(Math.max(0, nativeEvent.contentOffset.y));
-  };
-
-  const handleRefresh = async () => {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
   };
 
   return (
@@ -42,14 +35,7 @@ const ListingFeed = ({ listings, header, getInitialOffset, onOffsetChange, onRef
       initialNumToRender={Math.floor(initialOffset / mapSizes.minListCard) + CARDS_PER_SCREEN}
       windowSize={7}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && isOnline}
-          onRefresh={handleRefresh}
-          colors={[colors.action]}
-          tintColor={colors.action}
-        />
-      }
+      refreshControl={refreshControl}
       onContentSizeChange={handleContentSizeChange}
       onScroll={handleScroll}
     />

@@ -11,7 +11,7 @@ import SwitchRow from '../../components/common/SwitchRow';
 import useOpenTab from '../../hooks/useOpenTab';
 import { useIsOnline } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
-import { describeFilters, MAX_SEARCH_NAME_LENGTH } from '../../utils/filterText';
+import { describeFilters } from '../../utils/filterText';
 import useSaveSearch from './useSaveSearch';
 
 const SaveSearchSheet = ({ search, onClose }) => {
@@ -32,14 +32,7 @@ const SaveSearchSheet = ({ search, onClose }) => {
           <Badge key={text} title={text} tone="info" />
         ))}
       </View>
-      <Input
-        label="Name"
-        value={form.name}
-        error={form.nameError}
-        maxLength={MAX_SEARCH_NAME_LENGTH}
-        enterKeyHint="done"
-        onChangeText={form.setName}
-      />
+      <Input label="Name" value={form.name} error={form.nameError} enterKeyHint="done" onChangeText={form.setName} />
       <Card isFlush>
         <SwitchRow
           icon="notifications-outline"

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import { ErrorResponse } from '../../testing/fakeServer';
-import { advanceTime, HSR_BBOX, renderMapApp } from '../../testing/mapApp';
+import { advanceTime, HSR_BBOX, HSR_LAYOUT, renderMapApp } from '../../testing/mapApp';
 import { createFakeNotifications } from '../../testing/notificationFakes';
 import { TEST_USER } from '../../testing/testRuntime';
 
@@ -26,6 +26,15 @@ test('saves the area and the filters under a suggested name', async () => {
 
   const [request] = app.server.listRequests(SAVE_ROUTE);
   expect(request.body).toEqual({ name: '2 BHK in HSR Layout', bbox: HSR_BBOX, filters, alertsOn: true });
+});
+
+test('a search around a landmark is named as near it', async () => {
+  const app = await renderMapApp({ user: TEST_USER });
+  await act(async () => app.getMapState().showPlace({ ...HSR_LAYOUT, name: 'NIFT', kind: 'landmark' }));
+
+  await app.press('Save this search');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Homes near NIFT');
 });
 
 test('a search with alerts asks for the notification permission', async () => {
@@ -53,13 +62,16 @@ test('a denied permission shows beside the alert switch', async () => {
   expect(screen.getByText('Notifications off in settings')).toBeVisible();
 });
 
-test('a blank name is refused beside its field', async () => {
+test.each([
+  ['  ', 'Give this search a name'],
+  ['a'.repeat(41), 'Use at most 40 characters'],
+])('the name %j is refused beside its field', async (name, expectedError) => {
   const app = await openSheet();
 
-  await app.type('Name', '  ');
+  await app.type('Name', name);
   await app.press('Save search');
 
-  expect(screen.getByText('Give this search a name')).toBeVisible();
+  expect(screen.getByText(expectedError)).toBeVisible();
   expect(app.server.listRequests(SAVE_ROUTE)).toEqual([]);
 });
 

@@ -6,12 +6,13 @@ import useNotificationPermission from '../../hooks/useNotificationPermission';
 import { useAccount } from '../../hooks/useRuntime';
 import { getCenter } from '../../utils/bbox';
 import { showSuccessToast } from '../../utils/feedback';
-import { suggestSearchName } from '../../utils/filterText';
+import { MAX_SEARCH_NAME_LENGTH, suggestSearchName } from '../../utils/filterText';
+import { countCharacters } from '../../utils/text';
 
 // Further out than this, an area is named after its city.
 const MIN_LOCALITY_ZOOM = 12.5;
 
-function useAreaName({ bbox, zoom, place }) {
+function useSuggestedName({ bbox, zoom, filters, place }) {
   const { services } = useAccount();
   const center = getCenter(bbox);
   const { data } = useQuery({
@@ -20,8 +21,14 @@ function useAreaName({ bbox, zoom, place }) {
     enabled: !place,
   });
   const area = place ?? data?.places[0];
-  if (!area) return 'this area';
-  return zoom < MIN_LOCALITY_ZOOM ? area.city : area.name;
+  if (!area) return suggestSearchName(filters, 'this area');
+  if (zoom < MIN_LOCALITY_ZOOM) return suggestSearchName(filters, area.city);
+  return suggestSearchName(filters, area.name, area.kind === 'landmark' ? 'near' : 'in');
+}
+
+function validateName(name) {
+  if (name === '') return 'Give this search a name';
+  return countCharacters(name) > MAX_SEARCH_NAME_LENGTH ? `Use at most ${MAX_SEARCH_NAME_LENGTH} characters` : null;
 }
 
 /** The form that saves `search`, which is `{ bbox, zoom, filters, place }`. */
@@ -33,9 +40,9 @@ export default function useSaveSearch(search, onSaved) {
   const [typedName, setName] = useState(null);
   const [alertsOn, setAlertsOn] = useState(true);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const areaName = useAreaName(search);
-  const name = typedName ?? suggestSearchName(search.filters, areaName);
-  const isNameBlank = name.trim() === '';
+  const suggestedName = useSuggestedName(search);
+  const name = typedName ?? suggestedName;
+  const nameError = validateName(name.trim());
 
   const mutation = useMutation({
     async mutationFn() {
@@ -52,13 +59,13 @@ export default function useSaveSearch(search, onSaved) {
 
   const save = () => {
     setIsSubmitted(true);
-    if (!isNameBlank && !mutation.isPending) mutation.mutate();
+    if (!nameError && !mutation.isPending) mutation.mutate();
   };
 
   return {
     name,
     setName,
-    nameError: isSubmitted && isNameBlank ? 'Give this search a name' : null,
+    nameError: isSubmitted ? nameError : null,
     alertsOn,
     setAlertsOn,
     areAlertsBlocked: alertsOn && isDenied,
