@@ -25,7 +25,7 @@ function toBbox({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return [latitude - latitudeDelta / 2, longitude - halfWidth, latitude + latitudeDelta / 2, longitude + halfWidth];
 }
 
-/** Centres `children`, of a fixed `size`, on `point`. Android draws them once, so a new look needs a new key. */
+/** Centres `children`, of a fixed `size`, on `point`. Android draws them once, so a new appearance needs a new key. */
 const Marker = ({ point, size, label, zIndex, onPress, onDragEnd, children }) => (
   <NativeMarker
     coordinate={toCoordinate(point)}

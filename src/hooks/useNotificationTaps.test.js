@@ -1,9 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import App from '../App';
+import advanceTime from '../testing/advanceTime';
 import { CONVERSATION_ID, createFakeThread } from '../testing/conversationFixtures';
 import { createFakeNotifications } from '../testing/notificationFakes';
-import { advanceTime, renderInbox } from '../testing/renderThread';
+import { renderInbox } from '../testing/renderThread';
 import { createTestRuntime, TEST_USER } from '../testing/testRuntime';
 
 const THREAD_TARGET = { screen: 'conversation', id: CONVERSATION_ID };

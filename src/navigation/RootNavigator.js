@@ -7,7 +7,7 @@ import { TAB_ROUTE_BY_MODE } from '../hooks/useOpenTab';
 import useOfflineCopies from '../hooks/useOfflineCopies';
 import useReducedMotion from '../hooks/useReducedMotion';
 import { useRuntime } from '../hooks/useRuntime';
-import useSessionUpkeep from '../hooks/useSessionUpkeep';
+import useSessionLifecycle from '../hooks/useSessionLifecycle';
 import CompareScreen from '../screens/compare/CompareScreen';
 import ListingEditorScreen from '../screens/editor/ListingEditorScreen';
 import ListingPublishedScreen from '../screens/editor/ListingPublishedScreen';
@@ -34,7 +34,7 @@ const NAVIGATION_THEME = {
 
 /** Runs the hooks that belong to no screen. Some navigate, so it mounts once the navigator is ready. */
 const RootEffects = () => {
-  useSessionUpkeep();
+  useSessionLifecycle();
   useNotificationTaps();
   useOfflineCopies();
   return null;

@@ -4,7 +4,7 @@ import { createTestRuntime } from '../testing/testRuntime';
 
 const PROBE_WAIT_MS = 10000;
 
-async function loseServer() {
+async function simulateServerOutage() {
   const testRuntime = await createTestRuntime({
     routes: { 'GET /me': NETWORK_FAILURE, 'GET /healthz': NETWORK_FAILURE },
   });
@@ -15,13 +15,13 @@ async function loseServer() {
 }
 
 test('an unreachable server counts as offline', async () => {
-  const { runtime } = await loseServer();
+  const { runtime } = await simulateServerOutage();
 
   expect(runtime.network.isOnline()).toBe(false);
 });
 
 test('the app comes back online when the server answers again', async () => {
-  const { runtime, server } = await loseServer();
+  const { runtime, server } = await simulateServerOutage();
 
   server.routes['GET /healthz'] = {};
   await jest.advanceTimersByTimeAsync(PROBE_WAIT_MS);
@@ -45,7 +45,7 @@ test.each([
 });
 
 test('a return to the foreground probes the server at once', async () => {
-  const { runtime, server } = await loseServer();
+  const { runtime, server } = await simulateServerOutage();
   server.routes['GET /healthz'] = {};
 
   setAppState('active');

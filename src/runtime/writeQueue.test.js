@@ -18,7 +18,7 @@ async function openQueue({ answer = '', ...options } = {}) {
   };
 }
 
-function answerInTurn(...answers) {
+function respondInSequence(...answers) {
   return () => answers.shift() ?? '';
 }
 
@@ -51,7 +51,7 @@ test.each([
   ['a 503', new ErrorResponse(503)],
   ['a 429', new ErrorResponse(429)],
 ])('after %s a write is retried before the next one', async (_, failure) => {
-  const queue = await openQueue({ answer: answerInTurn(failure), isOnline: false });
+  const queue = await openQueue({ answer: respondInSequence(failure), isOnline: false });
   await queue.enqueueReport('first');
   await queue.enqueueReport('second');
 
@@ -85,7 +85,7 @@ test('a write that always gets a 500 stops holding up the queue', async () => {
 });
 
 test("a 401 keeps the write for that account's next sign-in", async () => {
-  const queue = await openQueue({ answer: answerInTurn(new ErrorResponse(401)) });
+  const queue = await openQueue({ answer: respondInSequence(new ErrorResponse(401)) });
   await queue.enqueueReport('kept');
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   expect(queue.runtime.session.getAccount().userId).toBeNull();
@@ -109,7 +109,7 @@ test("another account does not send the previous account's writes", async () => 
 
 test('one 500 after a long outage does not drop the write', async () => {
   const outage = Array(10).fill(new ErrorResponse(503));
-  const queue = await openQueue({ answer: answerInTurn(...outage, new ErrorResponse(500)) });
+  const queue = await openQueue({ answer: respondInSequence(...outage, new ErrorResponse(500)) });
   await queue.enqueueReport('kept');
 
   await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { containsPoint } from '../utils/bbox';
+import advanceTime from './advanceTime';
 import renderApp from './renderApp';
 
 /** About zoom 14 on the 390-point map that renderMapApp lays out. */
@@ -29,11 +30,6 @@ function buildSearchRoutes(listings, hasMore) {
     'GET /places': { places: [HSR_LAYOUT] },
     'GET /places/reverse': { places: [HSR_LAYOUT] },
   };
-}
-
-/** Lets requests, retries and debounces finish. */
-export function advanceTime(durationMs = 2000) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export const getMap = () => screen.getByLabelText('Map of rentals');

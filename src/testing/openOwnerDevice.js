@@ -20,7 +20,7 @@ async function startDevice(backend, runtimeOptions) {
 
   /** Opens the listing as the editor does, and returns the function that closes it. */
   async function openEditor() {
-    const closeEditor = drafts.holdDraft(LISTING_ID);
+    const closeEditor = drafts.acquireDraft(LISTING_ID);
     const listing = backend.listings.get(LISTING_ID);
     await (listing ? drafts.loadListing(listing) : drafts.createDraft(LISTING_ID, {}));
     return closeEditor;

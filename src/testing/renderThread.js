@@ -1,13 +1,10 @@
 import { act } from '@testing-library/react-native';
 
+import advanceTime from './advanceTime';
 import { createFakeThread } from './conversationFixtures';
 import { createFakeNotifications } from './notificationFakes';
 import renderApp from './renderApp';
 import { TEST_USER } from './testRuntime';
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Renders the app signed in, with one conversation on the server. Other options are createFakeThread's. */
 export async function renderInbox({ routes, notifications = createFakeNotifications(), ...threadOptions } = {}) {

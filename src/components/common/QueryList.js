@@ -2,6 +2,7 @@ import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import useRefreshControl from '../../hooks/useRefreshControl';
 import { colors, spacing } from '../../theme';
+import { loadNextPage } from '../../utils/paging';
 import QueryFallback from './QueryFallback';
 import RefreshErrorNotice from './RefreshErrorNotice';
 
@@ -11,10 +12,6 @@ import RefreshErrorNotice from './RefreshErrorNotice';
  */
 const QueryList = ({ query, items, subject, skeletonLayout, emptyState, contentContainerStyle, ...listProps }) => {
   const refreshControl = useRefreshControl(query.refetch);
-
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  };
 
   if (items.length === 0 && (query.data === undefined || query.isError)) {
     return <QueryFallback query={query} subject={subject} skeletonLayout={skeletonLayout} />;
@@ -28,7 +25,7 @@ const QueryList = ({ query, items, subject, skeletonLayout, emptyState, contentC
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentContainerStyle]}
         refreshControl={refreshControl}
-        onEndReached={handleEndReached}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={emptyState}
         ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.action} /> : null}
         {...listProps}

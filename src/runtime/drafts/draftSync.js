@@ -44,9 +44,9 @@ export function createDraftSync(account, storage, uploads) {
 
   async function syncDraft(id) {
     // The open editor keeps its draft to itself, so that a conflict cannot move the text while it is being typed.
-    const isHeldByEditor = openDraftIds.has(id) && !storage.getDraft(id)?.submittedForm;
+    const isLockedByEditor = openDraftIds.has(id) && !storage.getDraft(id)?.submittedForm;
     try {
-      if (account.network.isOnline() && !isHeldByEditor) await sendQueuedForm(id);
+      if (account.network.isOnline() && !isLockedByEditor) await sendQueuedForm(id);
     } catch (error) {
       handleSyncError(id, error);
     }
@@ -73,7 +73,7 @@ export function createDraftSync(account, storage, uploads) {
     flushDraft: (id) => runExclusively(id, () => syncDraft(id)),
 
     /** Marks the draft as open in the editor, and returns the function that closes it and syncs it. */
-    holdDraft(id) {
+    acquireDraft(id) {
       openDraftIds.add(id);
       syncDrafts();
       return () => {

@@ -49,7 +49,7 @@ export async function openDrafts(account) {
     recoverPhotos,
     addPhotos: selection.addPhotos,
     retryUpload: uploads.uploadFile,
-    holdDraft: sync.holdDraft,
+    acquireDraft: sync.acquireDraft,
     publishDraft: sync.publishDraft,
     submitChanges: sync.submitChanges,
     flushDraft: sync.flushDraft,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { createFakeLocation } from '../../testing/mapFakes';
 import { buildFieldRefusal, buildOwnedListing } from '../../testing/ownerServer';
@@ -27,7 +28,7 @@ async function openEditor(status, stepName, { routes, ...options } = {}) {
 
 async function saveDraft(app) {
   await app.press('Save draft');
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return app.backend.listings.get('listing-1');
 }
 
@@ -54,7 +55,7 @@ describe('a new listing', () => {
     await screen.findByText('Choose a type');
 
     await app.press('Close editor');
-    await act(() => jest.advanceTimersByTimeAsync(0));
+    await advanceTime(0);
 
     expect(app.backend.listings.get(id).status).toBe('removed');
     expect(screen.queryByText('Listing deleted')).toBeNull();

@@ -15,7 +15,7 @@ export default function useOpenDraft(listingId) {
   const { query, listing } = useOwnedListing(id, { enabled: !isNew && draft?.version !== null });
 
   useEffect(() => {
-    const releaseDraft = drafts.holdDraft(id);
+    const releaseDraft = drafts.acquireDraft(id);
     if (isNew) drafts.createDraft(id, { contactPhone: profilePhone });
     drafts.recoverPhotos();
     return releaseDraft;

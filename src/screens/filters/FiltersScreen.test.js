@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderMapApp } from '../../testing/mapApp';
+import advanceTime from '../../testing/advanceTime';
+import { renderMapApp } from '../../testing/mapApp';
 
 async function openFilters(options) {
   const app = await renderMapApp(options);

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { buildMessage, CONVERSATION_PATH } from '../../testing/conversationFixtures';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { getOpenSocket } from '../../testing/fakeSocket';
 import renderApp from '../../testing/renderApp';
-import { advanceTime, renderInbox } from '../../testing/renderThread';
+import { renderInbox } from '../../testing/renderThread';
 
 test('signed out, the inbox offers sign-in', async () => {
   const app = await renderApp();

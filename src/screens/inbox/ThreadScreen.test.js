@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { buildMessage, buildMessages, CONVERSATION_PATH } from '../../testing/conversationFixtures';
 import { setAppState } from '../../testing/fakeAppState';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { getOpenSocket } from '../../testing/fakeSocket';
-import { advanceTime, renderInbox, renderListingThread, renderThread } from '../../testing/renderThread';
+import { renderInbox, renderListingThread, renderThread } from '../../testing/renderThread';
 import { TEST_USER } from '../../testing/testRuntime';
 import { PAYMENT_CAUTIONS } from '../../utils/cautions';
 

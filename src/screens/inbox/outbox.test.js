@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { buildMessage, CONVERSATION_PATH } from '../../testing/conversationFixtures';
 import { ErrorResponse, NETWORK_FAILURE } from '../../testing/fakeServer';
 import { getOpenSocket } from '../../testing/fakeSocket';
-import { advanceTime, renderListingThread, renderThread } from '../../testing/renderThread';
+import { renderListingThread, renderThread } from '../../testing/renderThread';
 
 const SEND_ROUTE = `POST ${CONVERSATION_PATH}/messages`;
 const START_ROUTE = 'POST /conversations';

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { CONVERSATION_ID, CONVERSATION_PATH, createFakeThread } from '../../testing/conversationFixtures';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { buildListing } from '../../testing/listingFixtures';
 import renderApp from '../../testing/renderApp';
-import { advanceTime } from '../../testing/renderThread';
 import { TEST_USER } from '../../testing/testRuntime';
 
 const STATUS_ROUTE = `PATCH ${CONVERSATION_PATH}`;

@@ -5,6 +5,7 @@ import { borders, colors, spacing } from '../../theme';
 import { messageSizes } from '../../theme/messages';
 import { formatListingTitle } from '../../utils/listingText';
 import { formatShortRupees } from '../../utils/money';
+import { loadNextPage } from '../../utils/paging';
 import { formatCount, joinParts } from '../../utils/text';
 import ListingFilterOption from './ListingFilterOption';
 
@@ -37,10 +38,6 @@ const ListingFilter = ({ listings: { query, items }, listingId, onSelect }) => {
     if (selectedIndex >= 0) listRef.current.scrollToIndex({ index: selectedIndex, viewOffset: spacing.xxl });
   }, [selectedIndex]);
 
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  };
-
   return (
     <View role="radiogroup" aria-label="Listing" style={styles.bar}>
       <FlatList
@@ -53,7 +50,7 @@ const ListingFilter = ({ listings: { query, items }, listingId, onSelect }) => {
         renderItem={({ item }) => (
           <ListingFilterOption option={item} isSelected={item.id === listingId} onPress={() => onSelect(item.id)} />
         )}
-        onEndReached={handleEndReached}
+        onEndReached={() => loadNextPage(query)}
         contentContainerStyle={styles.options}
       />
     </View>

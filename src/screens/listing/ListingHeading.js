@@ -26,11 +26,13 @@ function describeRentStanding({ rent, similarMedianRent }) {
 
 const ListingHeading = ({ listing }) => {
   const workplaceDistance = useWorkplaceDistance(listing);
-  const maintenance = listing.maintenance > 0 ? `+ ${formatRupees(listing.maintenance)} maintenance` : null;
 
   return (
     <View style={styles.heading}>
-      <RentLabel listing={listing} variant="display" suffix={maintenance} />
+      <View style={styles.rent}>
+        <RentLabel listing={listing} variant="display" />
+        {listing.maintenance > 0 && <Text variant="caption">+ {formatRupees(listing.maintenance)} maintenance</Text>}
+      </View>
       <Text role="heading" variant="subheading">
         {formatListingName(listing)}
       </Text>
@@ -51,6 +53,7 @@ const ListingHeading = ({ listing }) => {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
+  rent: { alignItems: 'baseline', columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
   location: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   locationText: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },

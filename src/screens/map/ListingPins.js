@@ -30,8 +30,8 @@ const ListingPins = ({ result: { listings, hasMore }, zoom, selectedListing, onP
 
   const renderGroup = ({ listings: [listing, ...others], lat, lng }) => {
     if (others.length === 0) {
-      const look = viewedIds.includes(listing.id) ? 'viewed' : 'default';
-      return <RentPin key={listing.id} {...buildPinProps(listing)} look={look} onPress={handlePress} />;
+      const variant = viewedIds.includes(listing.id) ? 'viewed' : 'default';
+      return <RentPin key={listing.id} {...buildPinProps(listing)} variant={variant} onPress={handlePress} />;
     }
     const countText = `${others.length + 1}${hasMore ? '+' : ''}`;
     return (
@@ -50,7 +50,7 @@ const ListingPins = ({ result: { listings, hasMore }, zoom, selectedListing, onP
   return (
     <>
       {groups.map(renderGroup)}
-      {selectedListing && <RentPin key={selectedListing.id} {...buildPinProps(selectedListing)} look="selected" />}
+      {selectedListing && <RentPin key={selectedListing.id} {...buildPinProps(selectedListing)} variant="selected" />}
     </>
   );
 };

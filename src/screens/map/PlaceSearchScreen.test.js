@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { ErrorResponse } from '../../testing/fakeServer';
-import { advanceTime, HSR_LAYOUT, renderMapApp } from '../../testing/mapApp';
+import { HSR_LAYOUT, renderMapApp } from '../../testing/mapApp';
 
 const WHITEFIELD = { ...HSR_LAYOUT, id: 'whitefield', name: 'Whitefield', lat: 12.9698, lng: 77.75 };
 

@@ -11,17 +11,19 @@ import { measurePinWidth } from './clusterListings';
 
 const TEXT_COLORS = { default: colors.heading, viewed: colors.secondary, selected: colors.accent };
 
-/** `look` is 'default', 'viewed' or 'selected'. Every prop is a primitive or stable, so a new result skips most pins. */
-const RentPin = ({ listingId, name, rent, lat, lng, look, isFavourite, onPress }) => {
+/** `variant` is 'default', 'viewed' or 'selected'. Props are primitive or stable, so a new result skips most pins. */
+const RentPin = ({ listingId, name, rent, lat, lng, variant, isFavourite, onPress }) => {
   const { Marker } = useRuntime().adapters.MapView;
   const rentText = formatShortRupees(rent);
   const width = measurePinWidth(rent, isFavourite);
-  const isSelected = look === 'selected';
-  const label = [rentText, name, isFavourite && 'favourite', look === 'viewed' && 'viewed'].filter(Boolean).join(', ');
+  const isSelected = variant === 'selected';
+  const label = [rentText, name, isFavourite && 'favourite', variant === 'viewed' && 'viewed']
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Marker
-      key={`${rentText} ${look} ${isFavourite}`}
+      key={`${rentText} ${variant} ${isFavourite}`}
       point={{ lat, lng }}
       size={{ width: width + 2 * mapSizes.pinMargin, height: sizes.touchTarget }}
       zIndex={isSelected ? markerLayers.selected : markerLayers.listing}
@@ -29,11 +31,11 @@ const RentPin = ({ listingId, name, rent, lat, lng, look, isFavourite, onPress }
       onPress={onPress && (() => onPress(listingId))}
     >
       <View style={styles.frame}>
-        <View style={[styles.pin, styles[look], { width: isSelected ? width + spacing.sm : width }]}>
+        <View style={[styles.pin, styles[variant], { width: isSelected ? width + spacing.sm : width }]}>
           <Text
             variant={isSelected ? 'strong' : 'caption'}
             weight="bold"
-            color={TEXT_COLORS[look]}
+            color={TEXT_COLORS[variant]}
             allowFontScaling={false}
           >
             {rentText}

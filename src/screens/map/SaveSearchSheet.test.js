@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
+import advanceTime from '../../testing/advanceTime';
 import { ErrorResponse } from '../../testing/fakeServer';
-import { advanceTime, HSR_BBOX, HSR_LAYOUT, renderMapApp } from '../../testing/mapApp';
+import { HSR_BBOX, HSR_LAYOUT, renderMapApp } from '../../testing/mapApp';
 import { createFakeNotifications } from '../../testing/notificationFakes';
 import { TEST_USER } from '../../testing/testRuntime';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { buildListing } from '../../testing/listingFixtures';
-import { advanceTime, renderMapApp, settleMap } from '../../testing/mapApp';
+import { renderMapApp, settleMap } from '../../testing/mapApp';
 import { recordMarkerRender } from '../../testing/mapFakes';
 
 const COLUMN_COUNT = 4;

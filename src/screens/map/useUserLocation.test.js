@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, HSR_BBOX, renderMapApp } from '../../testing/mapApp';
+import advanceTime from '../../testing/advanceTime';
+import { HSR_BBOX, renderMapApp } from '../../testing/mapApp';
 import { createFakeLocation } from '../../testing/mapFakes';
 import { containsPoint, INDIA_BBOX } from '../../utils/bbox';
 

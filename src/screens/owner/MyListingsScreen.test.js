@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { buildOwnedListing } from '../../testing/ownerServer';
 import renderOwnerApp from '../../testing/renderOwnerApp';
@@ -98,7 +99,7 @@ test('the next page loads at the end of the list', async () => {
   const app = await openListings();
   app.server.routes['GET /me/listings'] = listPage;
   await act(() => app.runtime.session.getAccount().refreshQueries('ownedListings'));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 

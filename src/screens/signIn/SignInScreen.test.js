@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import advanceTime from '../../testing/advanceTime';
 import { ErrorResponse } from '../../testing/fakeServer';
 import renderApp from '../../testing/renderApp';
 import { TEST_USER } from '../../testing/testRuntime';
@@ -37,7 +38,7 @@ test('the code can be resent after a minute', async () => {
   const app = await openCodeStep();
   expect(await screen.findByRole('button', { name: /^Resend code in/ })).toBeDisabled();
 
-  await act(() => jest.advanceTimersByTimeAsync(60000));
+  await advanceTime(60000);
   await app.press('Resend code');
 
   expect(app.server.listRequests('POST /auth/request-code')).toHaveLength(2);

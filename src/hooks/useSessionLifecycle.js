@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useAccount, useRuntime } from './useRuntime';
 
 /** Keeps the stored user current, and closes a session's screens when it ends. After a 401 it opens sign-in. */
-export default function useSessionUpkeep() {
+export default function useSessionLifecycle() {
   const navigation = useNavigation();
   const sessionStore = useRuntime().stores.session;
   const account = useAccount();
