@@ -16,7 +16,7 @@ export default function useListing(listingId, { enabled = true } = {}) {
     queryKey: account.buildQueryKey('listing', listingId),
     queryFn: () => account.services.listings.getListing(listingId),
     initialData: () => findFavouriteDetails(account, listingId),
-    // Sign-in changes the query key. Keeping the public copy meanwhile keeps the screen, and its pending action, mounted.
+    // Sign-in changes the query key. Meanwhile the public copy keeps the screen, and its pending action, mounted.
     placeholderData: (previousData, previousQuery) =>
       previousData?.id === listingId && previousQuery.meta.isPublic ? previousData : undefined,
     meta: { ...STORED_QUERY.meta, isPublic: account.userId === null },

@@ -7,6 +7,8 @@ export async function openSession(environment, stores) {
   const getAccount = () => stores.session.getState().account;
   let stopAccount;
   let lastTransition;
+  // The account whose deletion request had no response. A 401 then shows that the server received it.
+  let unconfirmedDeletion = null;
 
   /** Transitions run one at a time, since several 401s, or a deletion and its revocation, arrive together. */
   function runExclusively(transition) {
@@ -23,7 +25,8 @@ export async function openSession(environment, stores) {
       },
       onUnauthenticated: () =>
         runExclusively(async () => {
-          if (user && getAccount() === account) await endSession({ isExpired: true });
+          if (!user || getAccount() !== account) return;
+          await (unconfirmedDeletion === account ? eraseAccount(account) : endSession({ isExpired: true }));
         }),
     });
     stopAccount?.();
@@ -51,13 +54,22 @@ export async function openSession(environment, stores) {
     services.accounts.signOut().catch((error) => console.warn('POST /auth/sign-out failed', error.code));
   }
 
-  async function deleteAccount() {
-    const { services, drafts, userId } = getAccount();
-    await services.accounts.requestDeletion();
+  async function eraseAccount({ drafts, userId }) {
     await endSession({ lastUserId: null });
     stores.history.getState().clearHistory();
     stores.map.getState().clearMap();
     await Promise.all([drafts.deleteFiles(), deleteAccountData(userId)]);
+  }
+
+  async function deleteAccount() {
+    const account = getAccount();
+    try {
+      await account.services.accounts.requestDeletion();
+    } catch (error) {
+      if (error.status === undefined) unconfirmedDeletion = account;
+      throw error;
+    }
+    await eraseAccount(account);
   }
 
   // The iOS keychain outlives a reinstall, so a token counts only beside a stored user.

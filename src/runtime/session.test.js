@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { ErrorResponse } from '../testing/fakeServer';
+import { ErrorResponse, NETWORK_FAILURE } from '../testing/fakeServer';
 import { getOpenSocket } from '../testing/fakeSocket';
 import { createTestRuntime, TEST_USER } from '../testing/testRuntime';
 import { STORED_QUERY } from './queryCache';
@@ -113,6 +113,17 @@ test('a revocation that arrives before the response to a deletion does not ask f
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listener).not.toHaveBeenCalledWith(true);
+});
+
+test('a deletion whose response was lost clears the device at the next 401', async () => {
+  const routes = { 'POST /me/delete-request': NETWORK_FAILURE, 'GET /me': new ErrorResponse(401) };
+  const { session } = (await createTestRuntime({ user: TEST_USER, routes })).runtime;
+  session.getAccount().composerStore.getState().setText('thread', 'Unsent text');
+  await expect(session.deleteAccount()).rejects.toThrow();
+
+  await expect(session.getAccount().services.accounts.getUser()).rejects.toThrow();
+
+  expect(await readAllStorage()).not.toMatch(/user-1|Unsent text/);
 });
 
 test('simultaneous 401s end the session once', async () => {

@@ -2,7 +2,7 @@ import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useOpenSettings from '../../hooks/useOpenSettings';
 import Notice from '../common/Notice';
 
-/** Offers the permission prompt with `promptMessage`, or the phone's settings after a refusal. Otherwise it is empty. */
+/** Offers the permission prompt with `promptMessage`, or the phone's settings after a refusal. Otherwise empty. */
 const NotificationPermissionNotice = ({ promptMessage = 'Get notifications on this phone' }) => {
   const { isDenied, canRequest, requestPermission } = useNotificationPermission();
   const openSettings = useOpenSettings();

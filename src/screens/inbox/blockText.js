@@ -1,4 +1,4 @@
-/** The wording of the block action that `conversation` offers: Unblock once the user has blocked, and Block otherwise. */
+/** The wording of the block action that `conversation` offers: Unblock once the user has blocked, or else Block. */
 export function getBlockText({ state }) {
   const isBlocking = state !== 'blocked_by_me';
   const action = isBlocking ? 'Block' : 'Unblock';

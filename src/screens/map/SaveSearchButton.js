@@ -11,7 +11,7 @@ import SaveSearchSheet from './SaveSearchSheet';
 
 const TITLE = 'Save this search';
 
-/** Asks for sign-in, then for the search's name. Offline it looks disabled but still takes a press, to give the reason. */
+/** Asks for sign-in, then for the search's name. Offline it looks disabled but takes a press, to give the reason. */
 const SaveSearchButton = ({ viewport, place }) => {
   const filters = useDeviceStore('map', (state) => state.filters);
   const isOnline = useIsOnline();
