@@ -12,6 +12,8 @@ import (
 const (
 	metroRadiusMeters    = 45_000
 	neighborRadiusMeters = 3_000
+	// Spread over the lesser localities too, the listings would be too few for a median in any of them.
+	minProminence = 60
 )
 
 // metro describes one city's rental market. The figures are plausible, not measured.
@@ -75,11 +77,12 @@ type submarket struct {
 	typicalRent float64
 }
 
-// listSubmarkets returns the curated localities of m.
+// listSubmarkets returns the well-known localities of m.
 func (m metro) listSubmarkets(gazetteer *geocode.Gazetteer) []submarket {
 	var localities []geocode.Place
 	for _, place := range gazetteer.ListPlaces() {
-		if place.IsCurated && place.Kind == api.PlaceKindLocality && geocode.MeasureDistance(m.center, place.GetPoint()) < metroRadiusMeters {
+		isWellKnown := place.IsCurated && (place.Prominence >= minProminence || m.focusRents[place.Name] > 0)
+		if isWellKnown && place.Kind == api.PlaceKindLocality && geocode.MeasureDistance(m.center, place.GetPoint()) < metroRadiusMeters {
 			localities = append(localities, place)
 		}
 	}
@@ -106,7 +109,7 @@ func (m metro) computeSampleRate(locality geocode.Place, localities []geocode.Pl
 	case isFocus(locality):
 		return 60
 	case slices.ContainsFunc(localities, isNearbyFocus):
-		return float64(locality.Prominence) / 5
+		return float64(locality.Prominence) / 3
 	default:
 		return math.Pow(float64(locality.Prominence)/60, 3)
 	}
