@@ -29,7 +29,7 @@ export async function openWriteQueue(account, writeTypes) {
   });
   let isRunning = false;
   let isSending = false;
-  let retryTimer;
+  let retryTimer = null;
 
   const updateWrite = (id, changes) =>
     store.setState(({ writes }) => ({
@@ -74,6 +74,7 @@ export async function openWriteQueue(account, writeTypes) {
     if (isSending) return;
     isSending = true;
     clearTimeout(retryTimer);
+    retryTimer = null;
     try {
       let write = findNextWrite();
       while (write && (await attemptWrite(write))) write = findNextWrite();
@@ -95,7 +96,8 @@ export async function openWriteQueue(account, writeTypes) {
         internalErrorCount: 0,
       };
       await store.setState(({ writes }) => ({ writes: [...writes, write] }));
-      sendWrites();
+      // Cutting a retry delay short would use up the attempts of the write in front.
+      if (retryTimer === null) sendWrites();
     },
     async retry(id) {
       await updateWrite(id, { failure: undefined, attemptCount: 0 });

@@ -61,6 +61,17 @@ test.each([
   expect(queue.listSentIds()).toEqual(['first', 'first', 'second']);
 });
 
+test('a new write does not cut short the retry delay of the one before it', async () => {
+  const queue = await openQueue({ answer: new ErrorResponse(503) });
+  await queue.enqueueReport('first');
+  await jest.advanceTimersByTimeAsync(0);
+
+  await queue.enqueueReport('second');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(queue.listSentIds()).toEqual(['first']);
+});
+
 test('a refused write is dropped, and the user is told why', async () => {
   const showToast = jest.spyOn(Toast, 'show');
   const queue = await openQueue({ answer: new ErrorResponse(404, { message: 'This listing is gone' }) });
