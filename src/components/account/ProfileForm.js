@@ -2,17 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import { useAccount, useIsOnline } from '../../hooks/useRuntime';
+import { formatPhone } from '../../utils/text';
 import Button from '../common/Button';
 import Input from '../common/Input';
 import Notice from '../common/Notice';
 
 /** The display name and phone. Online it saves at once, to show the server's field errors. Offline it queues. */
-const ProfileForm = ({ user, submitTitle, onSaved }) => {
+const ProfileForm = ({ user, submitTitle, onEdit, onSaved }) => {
   const account = useAccount();
   const isOnline = useIsOnline();
   const phoneInput = useRef(null);
   const [displayName, setDisplayName] = useState(user.displayName ?? '');
-  const [phone, setPhone] = useState(user.phone ?? '');
+  const [phone, setPhone] = useState(formatPhone(user.phone ?? ''));
 
   const save = useMutation({
     async mutationFn() {
@@ -24,6 +25,11 @@ const ProfileForm = ({ user, submitTitle, onSaved }) => {
   });
   const fieldErrors = save.error?.fieldErrors ?? {};
 
+  const buildChangeHandler = (setValue) => (text) => {
+    setValue(text);
+    onEdit?.();
+  };
+
   return (
     <>
       <Input
@@ -32,7 +38,7 @@ const ProfileForm = ({ user, submitTitle, onSaved }) => {
         hint="Shown to the people you message."
         error={fieldErrors.displayName}
         value={displayName}
-        onChangeText={setDisplayName}
+        onChangeText={buildChangeHandler(setDisplayName)}
         onSubmitEditing={() => phoneInput.current.focus()}
         autoCapitalize="words"
         autoComplete="name"
@@ -45,7 +51,7 @@ const ProfileForm = ({ user, submitTitle, onSaved }) => {
         hint="Private. We only use it to fill in listings that you post."
         error={fieldErrors.phone}
         value={phone}
-        onChangeText={setPhone}
+        onChangeText={buildChangeHandler(setPhone)}
         autoComplete="tel"
         inputMode="tel"
       />

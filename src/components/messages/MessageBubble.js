@@ -73,14 +73,15 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     maxWidth: messageSizes.bubbleMaxWidth,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   ownTail: { borderTopRightRadius: messageSizes.bubbleTailRadius },
   receivedTail: { borderTopLeftRadius: messageSizes.bubbleTailRadius },
-  text: { flexShrink: 1, minWidth: 0 },
-  status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, marginLeft: 'auto' },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
 });
 
 export default memo(MessageBubble);

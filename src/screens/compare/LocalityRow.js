@@ -9,6 +9,8 @@ import { computePercentDifference, formatRupees } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import RentRangeBar from './RentRangeBar';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeListings({ listingCount, minRent, maxRent }) {
   if (listingCount === 0) return 'No listings';
   const range = minRent === maxRent ? formatRupees(minRent) : `${formatRupees(minRent)}–${formatRupees(maxRent)}`;
@@ -26,6 +28,7 @@ function describeDifference(medianRent, currentMedianRent) {
 
 const LocalityRow = ({ locality, currentLocality, scaleRent, onPress }) => {
   const isCurrent = locality === currentLocality;
+  const distanceText = isCurrent ? 'This area' : formatDistance(locality.distanceMeters);
   const hasMedian = locality.medianRent !== null;
   const medianText = hasMedian ? formatRupees(locality.medianRent) : 'Not enough listings';
   const difference = isCurrent ? null : describeDifference(locality.medianRent, currentLocality.medianRent);
@@ -39,8 +42,7 @@ const LocalityRow = ({ locality, currentLocality, scaleRent, onPress }) => {
       <Card style={[styles.card, isCurrent && styles.current]}>
         <View style={styles.line}>
           <Text variant="strong" style={styles.leading}>
-            {locality.name}{' '}
-            <Text variant="caption">{isCurrent ? 'This\u00A0area' : formatDistance(locality.distanceMeters)}</Text>
+            {locality.name} <Text variant="caption">{distanceText.replace(' ', NO_BREAK_SPACE)}</Text>
           </Text>
           <Text variant={hasMedian ? 'section' : 'caption'} weight={hasMedian ? 'bold' : undefined}>
             {medianText}

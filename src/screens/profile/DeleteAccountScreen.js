@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
-import Footer from '../../components/common/Footer';
 import Icon from '../../components/common/Icon';
 import Input from '../../components/common/Input';
 import Screen from '../../components/common/Screen';
@@ -41,7 +40,7 @@ const DeleteAccountScreen = () => {
   return (
     <Screen>
       <ScreenHeader title="Delete my account" />
-      <ScrollContent>
+      <ScrollContent reachesBottom>
         <Card style={styles.card}>
           <Text role="heading" variant="section">
             This cannot be undone
@@ -61,17 +60,14 @@ const DeleteAccountScreen = () => {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </ScrollContent>
-      <Footer>
         <Button
           title="Delete for good"
           variant="danger"
           isLoading={deletion.isPending}
           disabled={!isOnline || confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
           onPress={() => deletion.mutate()}
-          style={styles.button}
         />
-      </Footer>
+      </ScrollContent>
     </Screen>
   );
 };
@@ -80,7 +76,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   consequence: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },
-  button: { flex: 1 },
 });
 
 export default DeleteAccountScreen;
