@@ -1,6 +1,10 @@
+const os = require('node:os');
 const { defineConfig } = require('@playwright/test');
 
 const { findChromium } = require('./e2e/support/chromium');
+
+// Each worker's server holds a dozen or more of PostgreSQL's 100 default connections.
+const MAX_WORKER_COUNT = 4;
 
 function buildScreenshotProject(width, height) {
   return {
@@ -13,6 +17,7 @@ function buildScreenshotProject(width, height) {
 module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
+  workers: Math.min(MAX_WORKER_COUNT, Math.ceil(os.availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   reporter: 'list',

@@ -41,7 +41,7 @@ const RootEffects = () => {
 };
 
 // From a screen above the tabs, open one that has `getId` with `{ pop: true }`. Otherwise navigate() moves an earlier
-// instance to the top, and a reordered native stack stops taking touches (react-native-screens issue 4382).
+// instance to the top, and a reordered native stack stops taking touches in react-native-screens.
 const RootNavigator = () => {
   const { stores } = useRuntime();
   const [isReady, setIsReady] = useState(false);
