@@ -20,4 +20,6 @@ module.exports = {
   projects: [buildProject('ios'), buildProject('android')],
   // A cold transform of React Native counts against the first test of a file.
   testTimeout: 120000,
+  // One process that runs every file nears Node's default heap limit.
+  workerIdleMemoryLimit: '1GB',
 };
