@@ -77,7 +77,10 @@ test('profile with the longest name, failing and offline', async ({ phone, api, 
   await phone.pressButton('Save');
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await capture('profile-edit-error');
+  await phone.getInput('Your name').fill('Another Name');
   await phone.pressButton('Back');
+  await capture('profile-edit-discard');
+  await phone.pressButton('Discard changes');
 
   await phone.setOffline(true);
   await phone.pressButton('Notification settings');
